@@ -1,0 +1,5 @@
+// Bundles the production app, with Sentry's debug IDs and NativeWind's stylesheet.
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { withNativeWind } = require('nativewind/metro');
+
+module.exports = withNativeWind(getSentryExpoConfig(__dirname), { input: './global.css', inlineRem: 16 });
