@@ -1,0 +1,46 @@
+-- Question threads and their messages.
+
+-- +goose Up
+CREATE TABLE threads (
+    id                       uuid PRIMARY KEY,
+    course_id                uuid NOT NULL REFERENCES courses,
+    learner_id               uuid NOT NULL REFERENCES users,
+    instructor_id            uuid NOT NULL REFERENCES users,
+    lesson_id                uuid REFERENCES lessons,
+    position_sec             integer CHECK (position_sec >= 0),
+    status                   text NOT NULL CHECK (status IN ('waiting', 'answered', 'closed')),
+    excerpt                  text NOT NULL,
+    last_sequence            integer NOT NULL,
+    learner_read_sequence    integer NOT NULL,
+    instructor_read_sequence integer NOT NULL,
+    asked_at                 timestamptz NOT NULL,
+    due_at                   timestamptz NOT NULL,
+    reminded_at              timestamptz,
+    answered_at              timestamptz,
+    closed_at                timestamptz,
+    last_message_at          timestamptz NOT NULL,
+    FOREIGN KEY (learner_id, course_id) REFERENCES entitlements
+);
+CREATE INDEX threads_learner_idx ON threads (learner_id, last_message_at, id);
+CREATE INDEX threads_instructor_idx ON threads (instructor_id, last_message_at, id);
+CREATE INDEX threads_waiting_idx ON threads (due_at, id) WHERE status = 'waiting';
+
+CREATE TABLE messages (
+    id        uuid PRIMARY KEY,
+    thread_id uuid NOT NULL REFERENCES threads ON DELETE CASCADE,
+    sequence  integer NOT NULL CHECK (sequence > 0),
+    sender_id uuid NOT NULL REFERENCES users,
+    text      text NOT NULL CHECK (char_length(text) <= 2000),
+    photo_id  uuid REFERENCES photos,
+    sent_at   timestamptz NOT NULL,
+    UNIQUE (thread_id, sequence),
+    CHECK (text <> '' OR photo_id IS NOT NULL)
+);
+CREATE INDEX messages_photo_id_idx ON messages (photo_id) WHERE photo_id IS NOT NULL;
+
+-- Kept current on each first answer, so that a course page aggregates nothing.
+CREATE TABLE instructor_answer_times (
+    instructor_id  uuid PRIMARY KEY REFERENCES users,
+    answered_count integer NOT NULL CHECK (answered_count > 0),
+    median_sec     integer NOT NULL CHECK (median_sec >= 0)
+);
