@@ -1,0 +1,29 @@
+// The browser's stand-in for the file service. Cache Storage keeps the files through a reload.
+import type { FileService, StoredFile } from '../../services/files';
+
+const openCache = () => caches.open('uploads');
+
+async function loadBlob({ name }: StoredFile): Promise<Blob> {
+  const response = await (await openCache()).match(`/${name}`);
+  if (!response) {
+    throw new Error(`file ${name} does not exist`);
+  }
+  return response.blob();
+}
+
+export function createBrowserFileService(): FileService {
+  return {
+    async keepFile(uri) {
+      const blob = await (await fetch(uri)).blob();
+      const name = crypto.randomUUID();
+      await (await openCache()).put(`/${name}`, new Response(blob));
+      return { name, sizeBytes: blob.size };
+    },
+    getFileUri: async (file) => URL.createObjectURL(await loadBlob(file)),
+    readChunk: async (file, offset, length) =>
+      (await loadBlob(file)).slice(offset, offset + length).arrayBuffer(),
+    async deleteFile({ name }) {
+      await (await openCache()).delete(`/${name}`);
+    },
+  };
+}
