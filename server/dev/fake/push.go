@@ -6,7 +6,10 @@ import (
 	"context"
 	"log/slog"
 	"slices"
+	"strings"
 	"sync"
+
+	"github.com/google/uuid"
 
 	"ensigo/server/internal/notification"
 )
@@ -16,7 +19,7 @@ type sentPush struct {
 	push   notification.Push
 }
 
-// PushSender sends nothing. Its zero value is ready to use. The ticket ID of a push is its token.
+// PushSender sends nothing. Its zero value is ready to use.
 type PushSender struct {
 	recorder[sentPush]
 	invalidTokens sync.Map
@@ -44,7 +47,8 @@ func (s *PushSender) SendPush(ctx context.Context, tokens []string, push notific
 func (s *PushSender) GetReceipts(_ context.Context, ticketIDs []string) (map[string]notification.PushResult, error) {
 	receipts := make(map[string]notification.PushResult, len(ticketIDs))
 	for _, ticketID := range ticketIDs {
-		receipts[ticketID] = s.getResult(ticketID)
+		_, token, _ := strings.Cut(ticketID, " ")
+		receipts[ticketID] = s.getResult(token)
 	}
 	return receipts, nil
 }
@@ -64,5 +68,5 @@ func (s *PushSender) getResult(token string) notification.PushResult {
 	if _, isInvalid := s.invalidTokens.Load(token); isInvalid {
 		return notification.PushResult{Status: notification.PushTokenInvalid}
 	}
-	return notification.PushResult{Status: notification.PushAccepted, TicketID: token}
+	return notification.PushResult{Status: notification.PushAccepted, TicketID: uuid.NewString() + " " + token}
 }
