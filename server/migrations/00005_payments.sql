@@ -84,10 +84,10 @@ CREATE TABLE payout_batches (
     completed_at timestamptz NOT NULL
 );
 
--- The payout number of a deleted instructor, kept until nothing more can be owed.
-CREATE TABLE closing_accounts (
+-- Where a deleted instructor's balance goes. momo_number is erased once nothing more can be owed.
+CREATE TABLE closed_accounts (
     user_id      uuid PRIMARY KEY REFERENCES users,
-    momo_number  phone_number NOT NULL,
+    momo_number  phone_number,
     momo_network momo_network NOT NULL
 );
 

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 const (
@@ -23,9 +24,16 @@ const (
 	maxDueIDCount = 100
 )
 
-// GetNextCheckTime backs off exponentially: the delay is a quarter of the payment's age.
-func GetNextCheckTime(createdAt, now time.Time) time.Time {
-	return now.Add(min(max(now.Sub(createdAt)/4, MinCheckDelay), maxCheckDelay))
+// ClaimCheck reads the purchase or transfer id into row if its check is due, and schedules the next
+// one, so that only one worker gets it. The delay is a quarter of the row's age: an exponential backoff.
+func ClaimCheck(db *gorm.DB, row any, id uuid.UUID, now time.Time) (isClaimed bool, err error) {
+	nextCheckAt := gorm.Expr("least(greatest(?::timestamptz + (?::timestamptz - created_at) / 4, ?), ?)",
+		now, now, now.Add(MinCheckDelay), now.Add(maxCheckDelay))
+	result := db.Model(row).Clauses(clause.Returning{}).Where("id = ? AND next_check_at <= ?", id, now).Update("next_check_at", nextCheckAt)
+	if result.Error != nil {
+		return false, fmt.Errorf("claim check of payment %s: %w", id, result.Error)
+	}
+	return result.RowsAffected == 1, nil
 }
 
 // ListDueIDs returns the IDs of the rows of model whose next_check_at has come, longest overdue first.
