@@ -1742,7 +1742,7 @@ components:
     RealtimeEventType:
       type: string
       description: '`ready` follows authentication; the client then fetches what it missed.'
-      enum: [ready, message.new, thread.answered, thread.due]
+      enum: [ready, message.new, thread.answered, thread.due, thread.closed]
     RealtimeEvent:
       type: object
       description: An event names what changed; REST has the content.
