@@ -28,8 +28,9 @@ func (n Network) GetCallbackPath() string {
 	return "/v1/callbacks/" + strings.ToLower(string(n))
 }
 
-// ErrUnsent marks a gateway error that occurred before the request left, so that no money moved.
-var ErrUnsent = errors.New("the request was not sent to the provider")
+// ErrUnsent marks a gateway error after which no money can have moved: the connection failed,
+// or the provider rejected the merchant's credentials or configuration.
+var ErrUnsent = errors.New("the order did not reach the provider's payment system")
 
 // ErrInvalidCallback reports a callback that is malformed or has a wrong signature.
 var ErrInvalidCallback = apperror.ErrForbidden.WithMessage("the callback is malformed or its signature is invalid")

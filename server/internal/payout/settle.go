@@ -43,7 +43,7 @@ func (s *Service) SettleTransfer(tx *gorm.DB, id uuid.UUID, result payment.Resul
 	case transfer.Kind == KindRefund:
 		return nil
 	case result.Status == payment.StatusFailed:
-		return s.releasePayout(tx, transfer, isUserDeleted)
+		return s.releasePayout(tx, transfer, result.Failure, isUserDeleted)
 	default:
 		return s.completePayout(tx, transfer, isUserDeleted)
 	}
@@ -69,19 +69,22 @@ func retryRefund(tx *gorm.DB, failed Transfer) error {
 	})
 }
 
-// releasePayout returns a failed payout to the pending balance, for the next batch.
-// A deleted instructor sees no failure and has no next batch, so staff are told and it is retried.
-func (s *Service) releasePayout(tx *gorm.DB, failed Transfer, isUserDeleted bool) error {
+// releasePayout returns a failed payout to the pending balance. Staff are told of a failure that
+// the instructor cannot fix, such as an empty merchant wallet. A deleted instructor has no next
+// batch, so that payout is retried.
+func (s *Service) releasePayout(tx *gorm.DB, failed Transfer, failure payment.Failure, isUserDeleted bool) error {
 	if err := tx.Model(&Earning{}).Where("payout_id = ?", failed.ID).Update("payout_id", nil).Error; err != nil {
 		return fmt.Errorf("release earnings of payout %s: %w", failed.Reference, err)
 	}
-	if !isUserDeleted {
-		return notification.Schedule(tx, failed.UserID, notification.NewPayoutFailed(failed.AmountUgx))
+	if isUserDeleted || failure == payment.FailureProviderUnavailable {
+		if err := payment.RecordAlert(tx, failed.Reference, payment.AlertTransferFailed); err != nil {
+			return err
+		}
 	}
-	if err := payment.RecordAlert(tx, failed.Reference, payment.AlertTransferFailed); err != nil {
-		return err
+	if isUserDeleted {
+		return s.queueFinalPayout(tx, failed.UserID, failed.RetryCount+1)
 	}
-	return s.queueFinalPayout(tx, failed.UserID, failed.RetryCount+1)
+	return notification.Schedule(tx, failed.UserID, notification.NewPayoutFailed(failed.AmountUgx))
 }
 
 // completePayout tells the instructor, and queues what the cap left over.
