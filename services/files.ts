@@ -3,9 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /** Identifies a kept file by name, because its absolute path changes when iOS updates the app. */
-export type StoredFile = { name: string; sizeBytes: number };
+export interface StoredFile {
+  name: string;
+  sizeBytes: number;
+}
 
-export type FileService = {
+export interface FileService {
+  /** Returns the size in bytes of the cached file at `uri`. */
+  measureFile: (uri: string) => Promise<number>;
   /** Moves the cached file at `uri` into permanent storage. */
   keepFile: (uri: string) => Promise<StoredFile>;
   /** Returns a URI that an image can display. It is valid until the app closes. */
@@ -14,12 +19,17 @@ export type FileService = {
   readChunk: (file: StoredFile, offset: number, length: number) => Promise<ArrayBuffer>;
   /** Does nothing when the file is already gone. */
   deleteFile: (file: StoredFile) => Promise<void>;
-};
+  deleteAllFiles: () => Promise<void>;
+}
 
 export function createFileService(): FileService {
   const directory = new Directory(Paths.document, 'uploads');
 
   return {
+    async measureFile(uri) {
+      return new File(uri).size;
+    },
+
     async keepFile(uri) {
       directory.create({ idempotent: true });
       const source = new File(uri);
@@ -46,9 +56,11 @@ export function createFileService(): FileService {
 
     async deleteFile({ name }) {
       const file = new File(directory, name);
-      if (file.exists) {
-        file.delete();
-      }
+      if (file.exists) file.delete();
+    },
+
+    async deleteAllFiles() {
+      if (directory.exists) directory.delete();
     },
   };
 }

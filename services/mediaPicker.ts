@@ -11,18 +11,25 @@ import {
 export type MediaSource = 'camera' | 'gallery';
 
 /** `uri` is in the cache. Pass it to `FileService.keepFile` if it must outlive the screen. */
-export type PickedPhoto = { uri: string; width: number; height: number };
+export interface PickedPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
 
 /** `durationSec` is 0 when the file does not state its duration. */
-export type PickedVideo = { uri: string; durationSec: number };
+export interface PickedVideo {
+  uri: string;
+  durationSec: number;
+}
 
 export type PickResult<Media> = { status: 'picked'; media: Media } | { status: 'cancelled' | 'denied' };
 
-export type MediaPickerService = {
+export interface MediaPickerService {
   pickPhoto: (source: MediaSource) => Promise<PickResult<PickedPhoto>>;
   /** `maxDurationSec` stops a recording. A video from the gallery can be longer. */
   pickVideo: (source: MediaSource, maxDurationSec: number) => Promise<PickResult<PickedVideo>>;
-};
+}
 
 const MAX_PHOTO_EDGE_PX = 1280;
 const PHOTO_QUALITY = 0.7;

@@ -1,7 +1,10 @@
 // The browser's stand-in for the file service. Cache Storage keeps the files through a reload.
 import type { FileService, StoredFile } from '../../services/files';
 
-const openCache = () => caches.open('uploads');
+const CACHE_NAME = 'uploads';
+
+const openCache = () => caches.open(CACHE_NAME);
+const fetchBlob = async (uri: string) => (await fetch(uri)).blob();
 
 async function loadBlob({ name }: StoredFile): Promise<Blob> {
   const response = await (await openCache()).match(`/${name}`);
@@ -13,8 +16,9 @@ async function loadBlob({ name }: StoredFile): Promise<Blob> {
 
 export function createBrowserFileService(): FileService {
   return {
+    measureFile: async (uri) => (await fetchBlob(uri)).size,
     async keepFile(uri) {
-      const blob = await (await fetch(uri)).blob();
+      const blob = await fetchBlob(uri);
       const name = crypto.randomUUID();
       await (await openCache()).put(`/${name}`, new Response(blob));
       return { name, sizeBytes: blob.size };
@@ -24,6 +28,9 @@ export function createBrowserFileService(): FileService {
       (await loadBlob(file)).slice(offset, offset + length).arrayBuffer(),
     async deleteFile({ name }) {
       await (await openCache()).delete(`/${name}`);
+    },
+    async deleteAllFiles() {
+      await caches.delete(CACHE_NAME);
     },
   };
 }

@@ -11,13 +11,15 @@ export type FakeFileService = FileService & {
 export function createFakeFileService(): FakeFileService {
   const cachedFiles = new Map<string, Uint8Array>();
   const keptFiles = new Map<string, Uint8Array>();
+  const readCachedFile = (uri: string) => cachedFiles.get(uri) ?? new Uint8Array(Buffer.from(uri));
   let fileCount = 0;
 
   return {
     cachedFiles,
     keptFiles,
+    measureFile: async (uri) => readCachedFile(uri).byteLength,
     async keepFile(uri) {
-      const content = cachedFiles.get(uri) ?? new Uint8Array(Buffer.from(uri));
+      const content = readCachedFile(uri);
       fileCount += 1;
       const name = `file-${fileCount}`;
       keptFiles.set(name, content);
@@ -33,6 +35,9 @@ export function createFakeFileService(): FakeFileService {
     },
     async deleteFile({ name }) {
       keptFiles.delete(name);
+    },
+    async deleteAllFiles() {
+      keptFiles.clear();
     },
   };
 }
