@@ -1,8 +1,6 @@
 -- Instructor applications, courses and their revisions.
 
 -- +goose Up
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 CREATE TABLE instructor_applications (
     id              uuid PRIMARY KEY,
     user_id         uuid NOT NULL UNIQUE REFERENCES users,
@@ -44,10 +42,11 @@ CREATE TABLE courses (
     CHECK ((live_revision_id IS NULL) = (published_at IS NULL))
 );
 CREATE INDEX courses_instructor_id_idx ON courses (instructor_id, created_at, id);
-CREATE INDEX courses_catalog_idx ON courses (published_at, id) WHERE published_at IS NOT NULL AND unlisted_at IS NULL;
 
 ALTER TABLE instructor_applications ADD FOREIGN KEY (first_course_id) REFERENCES courses ON DELETE SET NULL;
+CREATE INDEX instructor_applications_first_course_id_idx ON instructor_applications (first_course_id);
 
+-- A course has at most one approved revision, the live one, and at most one open revision.
 CREATE TABLE course_revisions (
     id                 uuid PRIMARY KEY,
     course_id          uuid NOT NULL REFERENCES courses ON DELETE CASCADE,
@@ -55,6 +54,8 @@ CREATE TABLE course_revisions (
     submission_id      uuid,
     submitted_at       timestamptz,
     review_reason      text,
+    -- Whether the revision was submitted after the course's latest unlisting.
+    is_relisting       boolean NOT NULL DEFAULT false,
     title              text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 120),
     category           category NOT NULL,
     description        text NOT NULL CHECK (char_length(description) <= 4000),
@@ -92,16 +93,21 @@ CREATE TABLE revision_modules (
 
 -- position counts across the whole revision; position 0 is the preview.
 CREATE TABLE revision_lessons (
-    revision_id    uuid NOT NULL,
-    lesson_id      uuid NOT NULL REFERENCES lessons ON DELETE CASCADE,
-    module_id      uuid NOT NULL,
-    position       integer NOT NULL CHECK (position BETWEEN 0 AND 299),
-    title          text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 120),
-    video_id       uuid REFERENCES videos,
-    blocked_reason text,
+    revision_id uuid NOT NULL,
+    lesson_id   uuid NOT NULL REFERENCES lessons ON DELETE CASCADE,
+    module_id   uuid NOT NULL,
+    position    integer NOT NULL CHECK (position BETWEEN 0 AND 299),
+    title       text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 120),
+    video_id    uuid REFERENCES videos,
     PRIMARY KEY (revision_id, lesson_id),
     UNIQUE (revision_id, position),
     FOREIGN KEY (revision_id, module_id) REFERENCES revision_modules ON DELETE CASCADE
 );
 CREATE INDEX revision_lessons_lesson_id_idx ON revision_lessons (lesson_id);
 CREATE INDEX revision_lessons_video_id_idx ON revision_lessons (video_id);
+
+-- A block belongs to the video, so it holds in every revision until the lesson has another video.
+CREATE TABLE video_blocks (
+    video_id uuid PRIMARY KEY REFERENCES videos ON DELETE CASCADE,
+    reason   text NOT NULL CHECK (char_length(reason) BETWEEN 1 AND 2000)
+);

@@ -19,6 +19,7 @@ CREATE TABLE lesson_progress (
     watched_at   timestamptz NOT NULL,
     PRIMARY KEY (user_id, lesson_id)
 );
+CREATE INDEX lesson_progress_lesson_id_idx ON lesson_progress (lesson_id);
 
 CREATE TABLE ratings (
     user_id   uuid NOT NULL,

@@ -8,7 +8,7 @@ CREATE TABLE review_decisions (
     subject_id    uuid NOT NULL,
     submission_id uuid UNIQUE,
     outcome       text NOT NULL CHECK (outcome IN ('approve', 'reject', 'takedown')),
-    reason        text CHECK (char_length(reason) <= 2000),
+    reason        text NOT NULL CHECK (char_length(reason) <= 2000),
     decided_at    timestamptz NOT NULL
 );
 CREATE INDEX review_decisions_subject_id_idx ON review_decisions (subject_id);
