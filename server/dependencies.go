@@ -8,7 +8,6 @@ import (
 	_ "github.com/caarlos0/env/v11"
 	_ "github.com/emersion/go-smtp"
 	_ "github.com/getkin/kin-openapi/openapi3filter"
-	_ "github.com/gin-contrib/cors"
 	_ "github.com/gin-gonic/gin"
 	_ "github.com/go-playground/validator/v10"
 	_ "github.com/gofrs/flock"

@@ -5,5 +5,5 @@ import "embed"
 
 // Files holds every migration.
 //
-//go:embed *
+//go:embed *.sql
 var Files embed.FS

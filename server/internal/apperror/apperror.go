@@ -4,6 +4,7 @@ package apperror
 
 import (
 	"errors"
+	"fmt"
 	"time"
 )
 
@@ -12,16 +13,17 @@ type Kind int
 
 // The kinds of error, with the HTTP status of each.
 const (
-	KindInternal        Kind = iota // 500
-	KindMalformed                   // 400
-	KindUnauthenticated             // 401
-	KindForbidden                   // 403
-	KindNotFound                    // 404
-	KindConflict                    // 409
-	KindTooLarge                    // 413
-	KindInvalid                     // 422
-	KindRateLimited                 // 429
-	KindUnavailable                 // 503
+	KindInternal         Kind = iota // 500
+	KindMalformed                    // 400
+	KindUnauthenticated              // 401
+	KindForbidden                    // 403
+	KindNotFound                     // 404
+	KindMethodNotAllowed             // 405
+	KindConflict                     // 409
+	KindTooLarge                     // 413
+	KindInvalid                      // 422
+	KindRateLimited                  // 429
+	KindUnavailable                  // 503
 )
 
 // Error is a failure that a client can act on. Code is a value of the contract's ErrorCode enum.
@@ -31,13 +33,17 @@ type Error struct {
 	Message     string
 	FieldErrors []FieldError
 	RetryAfter  time.Duration
+	// RemainingAttempts accompanies a wrong one-time code.
+	RemainingAttempts int
 }
 
-// FieldError names one invalid request field and the cause.
+// FieldError names one invalid request field. Code is a value of the contract's FieldErrorCode enum.
 type FieldError struct {
 	Field   string
 	Code    string
 	Message string
+	// Limit is the bound that the value broke, if there is one.
+	Limit *int64
 }
 
 // Errors that every domain shares.
@@ -45,7 +51,7 @@ var (
 	ErrUnauthenticated = New(KindUnauthenticated, "unauthenticated", "the session token is missing, expired or revoked")
 	ErrForbidden       = New(KindForbidden, "forbidden", "the caller may not perform this operation")
 	ErrNotFound        = New(KindNotFound, "not_found", "the resource does not exist")
-	ErrValidation      = New(KindInvalid, "validation_failed", "the request has invalid fields")
+	ErrValidation      = New(KindInvalid, "invalid_input", "the request has invalid fields")
 	ErrRateLimited     = New(KindRateLimited, "rate_limited", "the request rate is over the limit")
 )
 
@@ -59,8 +65,19 @@ func NewFieldError(field, code, message string) *Error {
 	return ErrValidation.WithFieldErrors(FieldError{Field: field, Code: code, Message: message})
 }
 
+// NewLimitError returns ErrValidation for one field whose value broke limit.
+func NewLimitError(field, code string, limit int64) *Error {
+	message := fmt.Sprintf("%s, the limit is %d", code, limit)
+	return ErrValidation.WithFieldErrors(FieldError{Field: field, Code: code, Message: message, Limit: &limit})
+}
+
 func (e *Error) Error() string {
-	text := e.Code + ": " + e.Message
+	return e.Code + ": " + e.Describe()
+}
+
+// Describe returns Message, followed by the message of each field error.
+func (e *Error) Describe() string {
+	text := e.Message
 	for _, fieldError := range e.FieldErrors {
 		text += "; " + fieldError.Field + ": " + fieldError.Message
 	}

@@ -17,7 +17,7 @@ const (
 )
 
 // ErrInvalidCursor reports a cursor that this list did not issue.
-var ErrInvalidCursor = apperror.NewFieldError("cursor", "invalid", "must be the nextCursor of this list")
+var ErrInvalidCursor = apperror.New(apperror.KindMalformed, "invalid_cursor", "cursor must be a nextCursor of this list")
 
 // Request selects a page. Its zero value selects the first page of DefaultLimit rows.
 type Request struct {

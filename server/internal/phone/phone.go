@@ -16,10 +16,10 @@ const (
 
 // Field error codes that Parse reports.
 const (
-	CodeInvalid      = "phone_invalid"
-	CodeTooShort     = "phone_too_short"
-	CodeTooLong      = "phone_too_long"
-	CodeWrongCountry = "phone_wrong_country"
+	CodeInvalid  = "invalid"
+	CodeTooShort = "phone_too_short"
+	CodeTooLong  = "phone_too_long"
+	CodeForeign  = "phone_foreign"
 )
 
 // Parse returns input as +256 followed by 9 digits. Its error is a validation error that names
@@ -33,7 +33,7 @@ func Parse(field, input string) (string, error) {
 	digits, hasExitCode := strings.CutPrefix(digits, "00")
 	isInternational := hasPlus || hasExitCode
 	if isInternational && len(digits) >= len(countryCode) && !strings.HasPrefix(digits, countryCode) {
-		return "", apperror.NewFieldError(field, CodeWrongCountry, "must have the country code +256")
+		return "", apperror.NewFieldError(field, CodeForeign, "must have the country code +256")
 	}
 	if isInternational || len(digits) > nationalDigitCount {
 		digits = strings.TrimPrefix(digits, countryCode)

@@ -3,7 +3,6 @@
 package usertext
 
 import (
-	"fmt"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -51,7 +50,7 @@ func RequireMultiline(field, input string, maxLength int) (string, error) {
 // CheckLength returns a validation error that names field if text is over maxLength.
 func CheckLength(field, text string, maxLength int) error {
 	if utf8.RuneCountInString(text) > maxLength {
-		return apperror.NewFieldError(field, "too_long", fmt.Sprintf("must have at most %d characters", maxLength))
+		return apperror.NewLimitError(field, "too_long", int64(maxLength))
 	}
 	return nil
 }
