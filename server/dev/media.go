@@ -6,11 +6,12 @@ import (
 	"context"
 
 	"ensigo/server/dev/standin"
+	"ensigo/server/internal/adapter/ffmpeg"
 	"ensigo/server/internal/app"
 )
 
-func checkMediaPrerequisites(context.Context) error {
-	return nil
+func checkMediaPrerequisites(ctx context.Context) error {
+	return ffmpeg.CheckInstallation(ctx)
 }
 
 // loadDemoData runs beside the API and the worker.

@@ -7,15 +7,27 @@ import (
 
 	"github.com/jonboulle/clockwork"
 
+	"ensigo/server/internal/adapter/ffmpeg"
+	"ensigo/server/internal/adapter/s3"
 	"ensigo/server/internal/app"
 	"ensigo/server/internal/config"
 )
 
 func newMediaGateways(config.Config, clockwork.Clock) (app.MediaGateways, error) {
-	return app.MediaGateways{}, nil
+	settings, err := config.Parse[config.S3](nil)
+	if err != nil {
+		return app.MediaGateways{}, err
+	}
+	return app.MediaGateways{Store: s3.NewStore(s3.Options(settings)), Transcoder: ffmpeg.Transcoder{}}, nil
 }
 
-// checkTranscoder runs before a worker starts.
-func checkTranscoder(context.Context, config.Config) error {
-	return nil
+// checkTranscoder runs before a worker starts. A worker that takes no transcodes needs no ffmpeg.
+func checkTranscoder(ctx context.Context, settings config.Config) error {
+	if settings.TranscodeConcurrency == 0 {
+		return nil
+	}
+	if err := ffmpeg.CheckInstallation(ctx); err != nil {
+		return err
+	}
+	return ffmpeg.CheckHDRSupport(ctx)
 }

@@ -2,7 +2,24 @@
 
 package standin
 
-// MediaStandIns replace the S3 store.
-type MediaStandIns struct{}
+import (
+	"ensigo/server/internal/adapter/disk"
+	"ensigo/server/internal/adapter/ffmpeg"
+	"ensigo/server/internal/app"
+)
 
-func (s *Set) addMedia(Options) {}
+// MediaStandIns replace the S3 store.
+type MediaStandIns struct {
+	Store *disk.Store
+}
+
+func (s *Set) addMedia(options Options) {
+	s.Store = disk.NewStore(disk.Options{
+		Directory: options.MediaDirectory,
+		BaseURL:   options.Config.PublicURL,
+		Secret:    []byte(options.Config.URLSigningSecret),
+		Clock:     options.Clock,
+	})
+	s.Routes.Handle(disk.RoutePrefix, s.Store)
+	s.Gateways.MediaGateways = app.MediaGateways{Store: s.Store, Transcoder: ffmpeg.Transcoder{}}
+}

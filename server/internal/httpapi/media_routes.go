@@ -1,10 +1,37 @@
-// The services and the hand-written routes of uploads, playlists and shorts.
+// The media services, and the route that serves images and playlists.
 
 package httpapi
 
-import "github.com/gin-gonic/gin"
+import (
+	"bytes"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"ensigo/server/internal/media"
+	"ensigo/server/internal/short"
+)
 
 // MediaServices serve uploads, playlists and shorts.
-type MediaServices struct{}
+type MediaServices struct {
+	Media *media.Service
+	Short *short.Service
+}
 
-func (s *Server) registerMediaRoutes(gin.IRouter) {}
+func (s *Server) registerMediaRoutes(router gin.IRouter) {
+	router.Match([]string{http.MethodGet, http.MethodHead}, media.RoutePrefix+"*key", s.serveMediaResource)
+}
+
+func (s *Server) serveMediaResource(c *gin.Context) {
+	key := strings.TrimPrefix(c.Param("key"), "/")
+	resource, err := s.services.Media.GetResource(c.Request.Context(), key, c.Request.URL.Query())
+	if err != nil {
+		writeError(c, err)
+		return
+	}
+	c.Header("Content-Type", resource.ContentType)
+	c.Header("Cache-Control", resource.CacheControl)
+	http.ServeContent(c.Writer, c.Request, "", time.Time{}, bytes.NewReader(resource.Content))
+}

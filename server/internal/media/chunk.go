@@ -56,7 +56,10 @@ func readChunk(video Video, index int, body io.Reader) ([]byte, error) {
 	// The extra byte reveals a body that is too long.
 	data := make([]byte, expectedSize+1)
 	actualSize, err := io.ReadFull(body, data)
-	if actualSize != expectedSize || !errors.Is(err, io.ErrUnexpectedEOF) {
+	if err != nil && !errors.Is(err, io.EOF) && !errors.Is(err, io.ErrUnexpectedEOF) {
+		return nil, err
+	}
+	if actualSize != expectedSize {
 		return nil, ErrChunkInvalid.WithMessage(fmt.Sprintf("chunk %d must have exactly %d bytes", index, expectedSize))
 	}
 	return data[:expectedSize], nil

@@ -24,7 +24,7 @@ const leaseRenewalInterval = LeaseDuration / 4
 // ListDueTranscodes returns processing videos that no worker holds, oldest first.
 func (s *Service) ListDueTranscodes(ctx context.Context) ([]uuid.UUID, error) {
 	var ids []uuid.UUID
-	err := s.selectDueVideos(s.db.WithContext(ctx)).Order("updated_at").Limit(batchSize).Pluck("id", &ids).Error
+	err := s.selectDueVideos(s.db.WithContext(ctx)).Order("updated_at").Limit(transcodeScanLimit).Pluck("id", &ids).Error
 	return ids, err
 }
 
@@ -79,7 +79,7 @@ func (s *Service) renewLease(ctx context.Context, video Video) {
 			return
 		}
 		if err != nil && ctx.Err() == nil {
-			slog.WarnContext(ctx, "renew transcode lease", "video_id", video.ID, "error", err)
+			slog.WarnContext(ctx, "renew transcode lease", "videoId", video.ID, "error", err)
 		}
 	}
 }

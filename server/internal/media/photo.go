@@ -66,10 +66,7 @@ func readPhoto(body io.Reader) ([]byte, error) {
 	if len(data) > MaxPhotoBytes {
 		return nil, ErrPhotoTooLarge
 	}
-	if err != nil {
-		return nil, ErrUnreadablePhoto.WithMessage("the request body ended before its declared length")
-	}
-	return data, nil
+	return data, err
 }
 
 func (s *Service) findSavedPhoto(ctx context.Context, requested Photo) (Photo, error) {

@@ -22,8 +22,8 @@ const (
 	// transcodeTimeout allows a 60-minute HDR lesson to run at a quarter of real time.
 	transcodeTimeout      = 4 * time.Hour
 	transcodeScanInterval = 15 * time.Second
-	cleanupInterval       = time.Hour
-	batchSize             = 100
+	cleanupInterval       = 15 * time.Minute
+	transcodeScanLimit    = 100
 )
 
 // Options holds the dependencies of a Service.

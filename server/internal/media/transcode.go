@@ -29,7 +29,7 @@ func (s *Service) TranscodeVideo(ctx context.Context, id uuid.UUID) error {
 
 	columns, err := s.runAttempt(ctx, video, previousMediaKey)
 	if sourceError, isPermanent := errors.AsType[*SourceError](err); isPermanent {
-		slog.InfoContext(ctx, "video cannot be transcoded", "video_id", id, "error", sourceError)
+		slog.InfoContext(ctx, "video cannot be transcoded", "videoId", id, "error", sourceError)
 		columns, err = buildFailure(sourceError.Reason), nil
 	}
 	if err != nil {

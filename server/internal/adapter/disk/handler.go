@@ -16,8 +16,6 @@ const RoutePrefix = "/dev/storage/"
 
 // ServeHTTP serves an object, or a range of it, to the holder of a URL from SignURL.
 func (s *Store) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	// The signature is the only credential, so a page on any origin may read the response.
-	writer.Header().Set("Access-Control-Allow-Origin", "*")
 	if _, err := s.signer.VerifyQuery(request.URL.Path, request.URL.Query(), s.clock.Now()); err != nil {
 		http.Error(writer, err.Error(), http.StatusForbidden)
 		return

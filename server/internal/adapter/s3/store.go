@@ -60,14 +60,6 @@ func NewClient(options Options, endpoint string) *awss3.Client {
 	})
 }
 
-// CheckBucket returns an error unless the bucket exists and the credentials can access it.
-func (s *Store) CheckBucket(ctx context.Context) error {
-	if _, err := s.client.HeadBucket(ctx, &awss3.HeadBucketInput{Bucket: &s.bucket}); err != nil {
-		return fmt.Errorf("access bucket %q: %w", s.bucket, err)
-	}
-	return nil
-}
-
 // PutObject implements media.Store.
 func (s *Store) PutObject(ctx context.Context, key string, body io.ReadSeeker) error {
 	_, err := s.client.PutObject(ctx, &awss3.PutObjectInput{
