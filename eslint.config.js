@@ -12,11 +12,16 @@ const layers = [
   ['api', 'stores', 'services'],
   ['utils', 'constants', 'locales'],
 ];
+// Types that lower layers need: the routes' parameters and the API's schemas.
+const sharedModules = { app: ['./routes.ts'], api: ['./generated'] };
 const toPaths = (directories) => directories.map((directory) => `./${directory}`);
-const layerZones = layers.slice(1).map((directories, index) => ({
-  target: toPaths(directories),
-  from: toPaths(layers.slice(0, index + 1).flat()),
-}));
+const layerZones = layers.slice(0, -1).flatMap((directories, index) =>
+  directories.map((directory) => ({
+    target: toPaths(layers.slice(index + 1).flat()),
+    from: `./${directory}`,
+    except: sharedModules[directory] ?? [],
+  })),
+);
 
 const restrictedPackages = [
   { name: '@expo/vector-icons', message: 'The package root bundles every icon font. Use components/Icon.' },
@@ -39,7 +44,13 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: [...testFiles, 'dev/**'],
@@ -54,6 +65,6 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
   },
 ]);

@@ -1,0 +1,33 @@
+// Sends the generated client's requests: adds the session token, and turns every failure into an ApiError.
+import { type AxiosRequestConfig, isAxiosError } from 'axios';
+
+import { setServerReachable } from '../stores/connectivityStore';
+import { expireSession, useSessionStore } from '../stores/sessionStore';
+import { convertToApiError } from './apiError';
+import { axiosInstance, getApiUrl } from './axiosInstance';
+import { checkReachability } from './reachability';
+
+/** `options` overrides the generated `config`, for example with `signal` or `timeout`. */
+export async function sendRequest<Body>(
+  config: AxiosRequestConfig,
+  options?: AxiosRequestConfig,
+): Promise<Body> {
+  const { token } = useSessionStore.getState();
+  const authorization = token ? { Authorization: `Bearer ${token}` } : {};
+  try {
+    const response = await axiosInstance.request<Body>({
+      baseURL: getApiUrl(),
+      ...config,
+      ...options,
+      headers: { ...authorization, ...config.headers, ...options?.headers },
+    });
+    setServerReachable(true);
+    return response.data;
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    const apiError = convertToApiError(error);
+    if (apiError.code === 'no_response') void checkReachability();
+    if (apiError.code === 'unauthenticated' && token) expireSession(token);
+    throw apiError;
+  }
+}

@@ -1,0 +1,36 @@
+// The production entry point: crash reports, then the app with the phone's own services.
+import { registerRootComponent } from 'expo';
+import { nativeApplicationVersion } from 'expo-application';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { App } from './app/App';
+import { reportError, startCrashReporting } from './services/crashReporting';
+import { createFileService } from './services/files';
+import { createMediaPickerService } from './services/mediaPicker';
+import { createNetworkService } from './services/network';
+import { createNotificationService } from './services/notifications';
+import { createScreenOrientationService } from './services/screenOrientation';
+import type { Services } from './services/services';
+import { createSharingService } from './services/sharing';
+import { createTokenStorageService } from './services/tokenStorage';
+
+startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
+void preventAutoHideAsync();
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when this bundle was built');
+
+const services: Services = {
+  serverUrl,
+  appVersion: nativeApplicationVersion ?? '0',
+  reportError,
+  files: createFileService(),
+  mediaPicker: createMediaPickerService(),
+  network: createNetworkService(),
+  notifications: createNotificationService(),
+  screenOrientation: createScreenOrientationService(),
+  sharing: createSharingService(),
+  tokenStorage: createTokenStorageService(),
+};
+
+registerRootComponent(() => <App services={services} />);

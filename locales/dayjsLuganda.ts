@@ -1,0 +1,38 @@
+// A Luganda locale for dayjs, which ships none.
+
+export const dayjsLuganda: ILocale = {
+  name: 'lg',
+  weekdays: ['Ssande', 'Bbalaza', 'Lwakubiri', 'Lwakusatu', 'Lwakuna', 'Lwakutaano', 'Lwamukaaga'],
+  weekdaysShort: ['Ssande', 'Bbalaza', 'Lwakubiri', 'Lwakusatu', 'Lwakuna', 'Lwakutaano', 'Lwamukaaga'],
+  months: [
+    'Janwaliyo',
+    'Febwaliyo',
+    'Marisi',
+    'Apuli',
+    'Maayi',
+    'Juuni',
+    'Julaayi',
+    'Agusito',
+    'Sebuttemba',
+    'Okitobba',
+    'Novemba',
+    'Desemba',
+  ],
+  monthsShort: ['Jan', 'Feb', 'Mar', 'Apu', 'Maa', 'Juu', 'Jul', 'Agu', 'Seb', 'Oki', 'Nov', 'Des'],
+  formats: {},
+  relativeTime: {
+    future: 'mu %s',
+    past: '%s emabega',
+    s: 'obutikitiki',
+    m: 'eddakiika 1',
+    mm: 'eddakiika %d',
+    h: 'essaawa 1',
+    hh: 'essaawa %d',
+    d: 'olunaku 1',
+    dd: 'ennaku %d',
+    M: 'omwezi 1',
+    MM: 'emyezi %d',
+    y: 'omwaka 1',
+    yy: 'emyaka %d',
+  },
+};

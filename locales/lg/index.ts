@@ -1,0 +1,28 @@
+// The app's Luganda text, one namespace per feature. It is model-translated.
+import auth from './auth.json';
+import catalog from './catalog.json';
+import checkout from './checkout.json';
+import common from './common.json';
+import errors from './errors.json';
+import instructor from './instructor.json';
+import library from './library.json';
+import player from './player.json';
+import profile from './profile.json';
+import questions from './questions.json';
+import review from './review.json';
+import shorts from './shorts.json';
+
+export const lg = {
+  auth,
+  catalog,
+  checkout,
+  common,
+  errors,
+  instructor,
+  library,
+  player,
+  profile,
+  questions,
+  review,
+  shorts,
+};

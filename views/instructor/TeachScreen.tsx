@@ -1,0 +1,6 @@
+// The Teach screen.
+import { Screen } from '../../components/Screen';
+
+export function TeachScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,5 @@
+// Sends queued uploads.
+
+export function UploadRunner() {
+  return null;
+}

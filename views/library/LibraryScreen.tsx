@@ -1,0 +1,6 @@
+// The Library screen.
+import { Screen } from '../../components/Screen';
+
+export function LibraryScreen() {
+  return <Screen />;
+}

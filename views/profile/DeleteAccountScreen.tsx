@@ -1,0 +1,7 @@
+// The DeleteAccount screen.
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function DeleteAccountScreen() {
+  return <Screen header={<ScreenHeader />} />;
+}

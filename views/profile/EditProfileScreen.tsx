@@ -1,0 +1,7 @@
+// The EditProfile screen.
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function EditProfileScreen() {
+  return <Screen header={<ScreenHeader />} />;
+}

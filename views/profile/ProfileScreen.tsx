@@ -1,0 +1,6 @@
+// The Profile screen.
+import { Screen } from '../../components/Screen';
+
+export function ProfileScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,7 @@
+// The Inbox screen.
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function InboxScreen() {
+  return <Screen header={<ScreenHeader />} />;
+}

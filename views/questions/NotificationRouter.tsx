@@ -1,0 +1,5 @@
+// Opens the screen that a tapped notification names.
+
+export function NotificationRouter() {
+  return null;
+}

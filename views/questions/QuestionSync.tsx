@@ -1,0 +1,5 @@
+// Sends queued messages and receives realtime events.
+
+export function QuestionSync() {
+  return null;
+}

@@ -1,0 +1,6 @@
+// The Review screen.
+import { Screen } from '../../components/Screen';
+
+export function ReviewScreen() {
+  return <Screen />;
+}
