@@ -78,6 +78,16 @@ CREATE TABLE earnings (
 CREATE INDEX earnings_instructor_id_idx ON earnings (instructor_id, created_at) INCLUDE (course_id, gross_ugx, share_ugx, payout_id);
 CREATE INDEX earnings_payout_id_idx ON earnings (payout_id);
 
+-- Every movement of money, for operators.
+CREATE VIEW payments AS
+SELECT id, 'purchase' AS kind, user_id, reference, provider_ref, amount_ugx, network, payer_phone AS phone,
+       status, failure, next_check_at, created_at, settled_at
+FROM purchases
+UNION ALL
+SELECT id, kind, user_id, reference, provider_ref, amount_ugx, network, momo_number,
+       status, failure, next_check_at, created_at, settled_at
+FROM transfers;
+
 -- The weekly batches that have reached every instructor.
 CREATE TABLE payout_batches (
     batch_at     timestamptz PRIMARY KEY,
