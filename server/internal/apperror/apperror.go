@@ -5,6 +5,7 @@ package apperror
 import (
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 )
 
@@ -77,11 +78,11 @@ func (e *Error) Error() string {
 
 // Describe returns Message, followed by the message of each field error.
 func (e *Error) Describe() string {
-	text := e.Message
+	parts := []string{e.Message}
 	for _, fieldError := range e.FieldErrors {
-		text += "; " + fieldError.Field + ": " + fieldError.Message
+		parts = append(parts, fieldError.Field+": "+fieldError.Message)
 	}
-	return text
+	return strings.Join(parts, "; ")
 }
 
 // Is compares codes, so that errors.Is matches the copies that the With methods return.
