@@ -14,6 +14,11 @@ import (
 	"ensigo/server/migrations"
 )
 
+const (
+	lockPollIntervalSec = 1
+	maxLockPollCount    = 600
+)
+
 // Migrate applies the pending migrations. An advisory lock makes concurrent calls safe.
 func Migrate(ctx context.Context, db *gorm.DB) error {
 	provider, err := newMigrationProvider(db)
@@ -47,7 +52,7 @@ func newMigrationProvider(db *gorm.DB) (*goose.Provider, error) {
 	if err != nil {
 		return nil, err
 	}
-	locker, err := lock.NewPostgresSessionLocker()
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockPollIntervalSec, maxLockPollCount))
 	if err != nil {
 		return nil, err
 	}

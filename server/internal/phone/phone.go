@@ -31,7 +31,8 @@ func Parse(field, input string) (string, error) {
 	}
 
 	digits, hasExitCode := strings.CutPrefix(digits, "00")
-	isInternational := hasPlus || hasExitCode
+	// With no leading 0, a number of this length starts with a country code.
+	isInternational := hasPlus || hasExitCode || (len(digits) >= len(countryCode)+nationalDigitCount && digits[0] != '0')
 	if isInternational && len(digits) >= len(countryCode) && !strings.HasPrefix(digits, countryCode) {
 		return "", apperror.NewFieldError(field, CodeForeign, "must have the country code +256")
 	}
