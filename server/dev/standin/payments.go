@@ -2,7 +2,25 @@
 
 package standin
 
-// PaymentStandIns replace MTN and Airtel.
-type PaymentStandIns struct{}
+import (
+	"context"
 
-func (s *Set) addPayments(Options) {}
+	"ensigo/server/dev/fake"
+	"ensigo/server/internal/app"
+)
+
+const fakeMomoQueriesPerSec = 10_000
+
+// PaymentStandIns replace MTN and Airtel.
+type PaymentStandIns struct {
+	Momo *fake.MomoGateway
+}
+
+func (s *Set) addPayments(options Options) {
+	s.Momo = fake.NewMomoGateway(options.Clock, options.Config.PublicURL)
+	s.Gateways.PaymentGateways = app.PaymentGateways{Momo: s.Momo, MomoQueriesPerSec: fakeMomoQueriesPerSec}
+	s.Loops = append(s.Loops, func(ctx context.Context) error {
+		s.Momo.Run(ctx)
+		return nil
+	})
+}

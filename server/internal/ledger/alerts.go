@@ -23,7 +23,7 @@ var descriptionsByAlertKind = map[payment.AlertKind]string{
 }
 
 const alertInstructions = `
-Inspect one with: ensigo list-payments --reference REFERENCE
+Inspect one with: ensigo list-payments reference REFERENCE
 Then use ensigo recheck-payment or ensigo resolve-payment.
 `
 

@@ -11,13 +11,8 @@ import (
 	"gorm.io/gorm"
 )
 
-const (
-	// MinPayoutUgx is the smallest weekly payout.
-	MinPayoutUgx = 5_000
-	// MinPayoutCapUgx is the smallest valid Service.MaxPayoutUgx: the share of the highest price
-	// must fit beside a remainder that is too small to send alone.
-	MinPayoutCapUgx = 375_000 + MinPayoutUgx
-)
+// MinPayoutUgx is the smallest weekly payout.
+const MinPayoutUgx = 5_000
 
 // queueWeeklyPayout pays what was earned up to batchAt, if that reaches MinPayoutUgx.
 func (s *Service) queueWeeklyPayout(tx *gorm.DB, instructorID uuid.UUID, batchAt time.Time) error {

@@ -36,10 +36,8 @@ type Credentials struct {
 type Options struct {
 	BaseURL           string
 	TargetEnvironment string
-	// Currency is UGX, or EUR in the sandbox.
-	Currency     string
-	Collection   Credentials
-	Disbursement Credentials
+	Collection        Credentials
+	Disbursement      Credentials
 	// PublicURL is the API's origin. Its host must be the one registered for the API user.
 	PublicURL string
 	// CallbackSecret signs each charge's callback URL.
@@ -114,11 +112,19 @@ func (g *Gateway) buildOrderRequest(path, partyField, message string, order paym
 		Header: http.Header{"X-Reference-Id": {order.Reference.String()}},
 		Body: map[string]any{
 			"amount":       strconv.FormatInt(order.AmountUgx, 10),
-			"currency":     g.options.Currency,
+			"currency":     g.getCurrency(),
 			"externalId":   order.Reference.String(),
 			partyField:     map[string]string{"partyIdType": "MSISDN", "partyId": strings.TrimPrefix(order.Phone, "+")},
 			"payerMessage": message,
 			"payeeNote":    message,
 		},
 	}
+}
+
+// getCurrency returns EUR for the sandbox, which accepts no other currency.
+func (g *Gateway) getCurrency() string {
+	if g.options.TargetEnvironment == "sandbox" {
+		return "EUR"
+	}
+	return "UGX"
 }

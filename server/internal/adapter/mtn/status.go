@@ -50,8 +50,8 @@ func (g *Gateway) queryStatus(ctx context.Context, client *momohttp.Client, path
 }
 
 func (g *Gateway) convertSuccess(body statusBody) (payment.Result, error) {
-	if body.Currency != g.options.Currency {
-		return payment.Result{}, fmt.Errorf("mtn: the status has currency %q, expected %s", body.Currency, g.options.Currency)
+	if body.Currency != g.getCurrency() {
+		return payment.Result{}, fmt.Errorf("mtn: the status has currency %q, expected %s", body.Currency, g.getCurrency())
 	}
 	amount, isNumber := new(big.Rat).SetString(string(body.Amount))
 	if !isNumber || !amount.IsInt() || !amount.Num().IsInt64() {
