@@ -96,17 +96,20 @@ linters:
         before-purchase:
           files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout}/*.go", "!$test"]
           deny: [{ pkg: ensigo/server/internal/purchase }]
-        before-question:
+        before-ledger:
           files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase}/*.go", "!$test"]
+          deny: [{ pkg: ensigo/server/internal/ledger }]
+        before-question:
+          files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase,ledger}/*.go", "!$test"]
           deny: [{ pkg: ensigo/server/internal/question }]
         before-short:
-          files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase,question}/*.go", "!$test"]
+          files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase,ledger,question}/*.go", "!$test"]
           deny: [{ pkg: ensigo/server/internal/short }]
         before-review:
-          files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase,question,short}/*.go", "!$test"]
+          files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase,ledger,question,short}/*.go", "!$test"]
           deny: [{ pkg: ensigo/server/internal/review }]
         before-deletion:
-          files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase,question,short,review}/*.go", "!$test"]
+          files: ["**/internal/{notification,account,media,instructor,course,playback,payment,payout,purchase,ledger,question,short,review}/*.go", "!$test"]
           deny: [{ pkg: ensigo/server/internal/deletion }]
 
 issues:

@@ -2,7 +2,10 @@
 
 package app
 
-import "ensigo/server/internal/account"
+import (
+	"ensigo/server/internal/account"
+	"ensigo/server/internal/deletion"
+)
 
 func (a *App) wireAccounts() {
 	settings := a.Config.Accounts
@@ -18,4 +21,6 @@ func (a *App) wireAccounts() {
 	a.addTasks(a.Account.ListTasks())
 }
 
-func (a *App) wireDeletion() {}
+func (a *App) wireDeletion() {
+	a.Deletion = &deletion.Service{DB: a.DB, Media: a.Media}
+}

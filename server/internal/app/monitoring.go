@@ -33,6 +33,3 @@ func (a *App) NewMonitoringHandler() (http.Handler, error) {
 	})))
 	return router, nil
 }
-
-// RegisterStateMetrics adds the gauges that describe the whole system.
-func (p *Process) RegisterStateMetrics() {}

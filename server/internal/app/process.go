@@ -58,6 +58,7 @@ func NewRedisClient(url string) (*redis.Client, error) {
 
 // RunWorker processes background tasks until ctx is cancelled.
 func (p *Process) RunWorker(ctx context.Context) error {
+	p.Media.RemoveAbandonedWorkDirectories(ctx)
 	return p.Jobs.RunWorker(ctx, jobs.WorkerOptions{
 		Concurrency:          p.Config.WorkerConcurrency,
 		TranscodeConcurrency: p.Config.TranscodeConcurrency,

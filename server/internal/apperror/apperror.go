@@ -52,6 +52,7 @@ var (
 	ErrUnauthenticated = New(KindUnauthenticated, "unauthenticated", "the session token is missing, expired or revoked")
 	ErrForbidden       = New(KindForbidden, "forbidden", "the caller may not perform this operation")
 	ErrNotFound        = New(KindNotFound, "not_found", "the resource does not exist")
+	ErrIDConflict      = New(KindConflict, "id_conflict", "the client-generated ID belongs to another resource")
 	ErrValidation      = New(KindInvalid, "invalid_input", "the request has invalid fields")
 	ErrRateLimited     = New(KindRateLimited, "rate_limited", "the request rate is over the limit")
 )

@@ -30,6 +30,10 @@ func (s *Server) UpdateCurrentUser(ctx context.Context, request contract.UpdateC
 	return contract.UpdateCurrentUser200JSONResponse(toUser(profile)), nil
 }
 
+func (s *Server) DeleteCurrentUser(ctx context.Context, _ contract.DeleteCurrentUserRequestObject) (contract.DeleteCurrentUserResponseObject, error) {
+	return contract.DeleteCurrentUser204Response{}, s.services.Deletion.DeleteAccount(ctx, getActor(ctx))
+}
+
 func toUser(profile account.Profile) contract.User {
 	return contract.User{
 		ID:                profile.ID,

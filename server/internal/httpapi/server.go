@@ -17,6 +17,7 @@ import (
 	"ensigo/server/internal/apperror"
 	"ensigo/server/internal/config"
 	"ensigo/server/internal/contract"
+	"ensigo/server/internal/deletion"
 )
 
 // minCompressedSize is the body size, in bytes, under which gzip saves less than its header costs.
@@ -26,7 +27,8 @@ var compressedContentTypes = []string{"application/json", "application/vnd.apple
 
 // Services are the domain services that handlers call.
 type Services struct {
-	Account *account.Service
+	Account  *account.Service
+	Deletion *deletion.Service
 	MediaServices
 	CourseServices
 	PaymentServices

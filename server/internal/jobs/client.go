@@ -21,7 +21,8 @@ const (
 	enqueueTimeout     = 500 * time.Millisecond
 	defaultTaskTimeout = 5 * time.Minute
 	// deduplicationWindow also bounds how long a crashed worker's task blocks its replacement.
-	deduplicationWindow = time.Minute
+	deduplicationWindow          = time.Minute
+	transcodeDeduplicationWindow = 10 * time.Minute
 	// maxRedeliveries applies after a crash, a panic or a timeout. Scans retry all other failures.
 	maxRedeliveries = 2
 )
@@ -68,7 +69,7 @@ func (c *Client) enqueue(ctx context.Context, taskType task.Type, id uuid.UUID) 
 	timeout := cmp.Or(definition.Timeout, defaultTaskTimeout)
 	queue, uniqueDuration := c.defaultQueue, deduplicationWindow
 	if definition.IsTranscode {
-		queue, uniqueDuration = c.transcodeQueue, timeout
+		queue, uniqueDuration = c.transcodeQueue, transcodeDeduplicationWindow
 	}
 
 	// The row is committed, so a client that disconnects must not cancel the hint.
