@@ -19,8 +19,6 @@ type Service struct {
 	Mail  MailSender
 	// StaffEmail receives operational alerts.
 	StaffEmail string
-	// SmsAppHash, if set, lets Android's SMS Retriever pass a code to the app.
-	SmsAppHash string
 }
 
 // CodePurpose is what a one-time code proves.
@@ -35,9 +33,6 @@ const (
 // SendCode sends a one-time code by SMS, in language ("en" or "lg"). The code is never stored.
 func (s *Service) SendCode(ctx context.Context, phone, language string, purpose CodePurpose, code string) error {
 	text := strings.ReplaceAll(codeTemplates[purpose].getText(language).body, "{code}", code)
-	if s.SmsAppHash != "" {
-		text += " " + s.SmsAppHash
-	}
 	return s.Sms.SendSms(ctx, phone, text)
 }
 

@@ -97,7 +97,7 @@ func authorizeQuestion(tx *gorm.DB, thread Thread) error {
 		return err
 	}
 	if !isEntitled {
-		return ErrNotBuyer
+		return course.ErrNotEntitled
 	}
 
 	// The share lock makes a concurrent account deletion wait, and then see this thread.

@@ -15,7 +15,6 @@ import (
 
 // Errors that a sender can act on.
 var (
-	ErrNotBuyer              = apperror.New(apperror.KindForbidden, "not_entitled", "only a buyer of the course can ask")
 	ErrWaitingLimit          = apperror.New(apperror.KindConflict, "waiting_limit_reached", "the learner has 3 waiting threads in this course")
 	ErrThreadClosed          = apperror.New(apperror.KindConflict, "thread_closed", "the thread is closed")
 	ErrInstructorUnavailable = apperror.New(apperror.KindConflict, "instructor_unavailable", "the instructor has deleted their account")

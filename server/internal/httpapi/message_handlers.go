@@ -1,0 +1,47 @@
+// Handlers of the messages in a thread.
+
+package httpapi
+
+import (
+	"context"
+
+	"ensigo/server/internal/contract"
+	"ensigo/server/internal/pagination"
+	"ensigo/server/internal/question"
+)
+
+func (s *Server) ListMessages(ctx context.Context, request contract.ListMessagesRequestObject) (contract.ListMessagesResponseObject, error) {
+	params := request.Params
+	page, err := s.services.Question.ListMessages(ctx, getActor(ctx), request.ID, pagination.NewRequest(params.Cursor, params.Limit))
+	if err != nil {
+		return nil, err
+	}
+	return contract.ListMessages200JSONResponse{Items: mapSlice(page.Items, s.toMessage), NextCursor: page.NextCursor}, nil
+}
+
+func (s *Server) CreateMessage(ctx context.Context, request contract.CreateMessageRequestObject) (contract.CreateMessageResponseObject, error) {
+	message, err := s.services.Question.CreateMessage(ctx, getActor(ctx), request.ID, toMessageInput(*request.Body))
+	if err != nil {
+		return nil, err
+	}
+	return contract.CreateMessage201JSONResponse(s.toMessage(message)), nil
+}
+
+func (s *Server) SetThreadReadPosition(ctx context.Context, request contract.SetThreadReadPositionRequestObject) (contract.SetThreadReadPositionResponseObject, error) {
+	return contract.SetThreadReadPosition204Response{}, s.services.Question.SetReadPosition(ctx, getActor(ctx), request.ID, request.Body.Sequence)
+}
+
+func toMessageInput(request contract.MessageRequest) question.MessageInput {
+	return question.MessageInput{ID: request.ID, Text: request.Text, PhotoID: request.PhotoID}
+}
+
+func (s *Server) toMessage(message question.Message) contract.Message {
+	result := contract.Message{
+		ID: message.ID, ThreadID: message.ThreadID, Sequence: message.Sequence, SenderID: message.SenderID,
+		Text: message.Text, SentAt: message.SentAt,
+	}
+	if message.Photo != nil {
+		result.Photo = new(s.convertPhoto(*message.Photo))
+	}
+	return result
+}
