@@ -1,0 +1,103 @@
+// Purchases: sending a payment prompt, polling its outcome, and the history.
+import { type InfiniteData, skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+
+import { hasErrorCode, isTransientError } from '../api/apiError';
+import {
+  createPurchase,
+  getPurchase,
+  listPurchases,
+  type Purchase,
+  type PurchasePage,
+  type PurchaseRequest,
+} from '../api/generated';
+import { cursorPagination, flattenPages } from '../api/pagination';
+import { queryClient } from '../api/queryClient';
+import { getWatchDurationMs, watchPurchase } from '../stores/watchedPurchaseStore';
+import { getPollInterval } from '../utils/purchaseState';
+import { invalidateCourse, invalidateCourseLists, updateCachedCourse } from './useCourses';
+import { invalidateLibrary } from './useLibrary';
+
+type Payment = Omit<PurchaseRequest, 'idempotencyKey'>;
+
+const purchaseKeys = {
+  history: ['purchases', 'history'],
+  getDetail: (purchaseId: string | undefined) => ['purchases', 'detail', purchaseId],
+};
+
+function createDetailOptions(purchaseId: string | undefined) {
+  return {
+    queryKey: purchaseKeys.getDetail(purchaseId),
+    queryFn: purchaseId === undefined ? skipToken : () => getPurchase(purchaseId),
+    staleTime: 2000,
+  } as const;
+}
+
+/** Polls the purchase for as long as its outcome is likely to change. */
+export function usePurchase(purchaseId: string | undefined) {
+  return useQuery({
+    ...createDetailOptions(purchaseId),
+    refetchInterval: ({ state }) =>
+      purchaseId !== undefined && getPollInterval(state.data, getWatchDurationMs(purchaseId)),
+  });
+}
+
+/** Shows the history's copy of the purchase until its own has loaded, which also serves offline. */
+export function useReceipt(purchaseId: string) {
+  return useQuery({
+    ...createDetailOptions(purchaseId),
+    placeholderData: () =>
+      flattenPages(queryClient.getQueryData<InfiniteData<PurchasePage>>(purchaseKeys.history)).find(
+        ({ id }) => id === purchaseId,
+      ),
+  });
+}
+
+export function usePurchaseHistory() {
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: purchaseKeys.history,
+    queryFn: ({ pageParam, signal }) => listPurchases({ cursor: pageParam }, { signal }),
+    staleTime: 0,
+    meta: { persist: true },
+  });
+}
+
+/** Updates the course and the lists after the server has reported that a purchase is no longer open. */
+export function applyPurchaseOutcome({ courseId, status }: Pick<Purchase, 'courseId' | 'status'>): void {
+  if (status === 'succeeded') {
+    updateCachedCourse(courseId, { isOwned: true, canPlayAll: true, openPurchaseId: undefined });
+    void invalidateLibrary();
+    void invalidateCourseLists();
+  }
+  void invalidateCourse(courseId);
+}
+
+export function useCreatePurchase() {
+  // A payment with no definite answer may have sent its prompt, so repeating it repeats its key.
+  const unansweredKeys = useRef(new Map<string, string>());
+
+  function sendPayment(payment: Payment): Promise<Purchase> {
+    const serializedPayment = JSON.stringify(payment);
+    const idempotencyKey = unansweredKeys.current.get(serializedPayment) ?? randomUUID();
+    unansweredKeys.current.set(serializedPayment, idempotencyKey);
+    return createPurchase({ ...payment, idempotencyKey });
+  }
+
+  return useMutation({
+    mutationFn: sendPayment,
+    onSuccess: (purchase) => {
+      unansweredKeys.current.clear();
+      queryClient.setQueryData(purchaseKeys.getDetail(purchase.id), purchase);
+      updateCachedCourse(purchase.courseId, { openPurchaseId: purchase.id });
+      watchPurchase(purchase.id);
+    },
+    onError: (error, { courseId }) => {
+      if (!isTransientError(error)) unansweredKeys.current.clear();
+      if (hasErrorCode(error, 'already_owned')) applyPurchaseOutcome({ courseId, status: 'succeeded' });
+      // The course tells the current price, and the purchase that a lost response has left open.
+      else void invalidateCourse(courseId);
+    },
+  });
+}

@@ -1,0 +1,39 @@
+// Plays the lesson that the Player's route names, from the position that it names or else the saved one.
+import { useEffect, useEffectEvent } from 'react';
+
+import { createClip } from '../../api/clips';
+import type { CourseDetail, Lesson } from '../../api/generated';
+import { usePlaybackController } from '../../hooks/usePlaybackController';
+import { useProgressRecorder } from '../../hooks/useProgressRecorder';
+import { useIsOffline, useIsOnWifi } from '../../stores/connectivityStore';
+import { getLessonProgress } from '../../stores/progressStore';
+import { getResumePosition, isLessonBlocked, isLessonLocked } from '../../utils/lessonProgress';
+import type { RootScreenProps } from '../../app/routes';
+
+export type PlayerParams = RootScreenProps<'Player'>['route']['params'];
+
+export function useLessonPlayback(course: CourseDetail, lesson: Lesson, params: PlayerParams) {
+  const controller = usePlaybackController();
+  const isOnWifi = useIsOnWifi();
+  const isOffline = useIsOffline();
+  const isPlayable = !isLessonBlocked(lesson) && !isLessonLocked(course, lesson);
+  useProgressRecorder(controller, lesson.id, course.isOwned);
+
+  const openLesson = useEffectEvent(() => {
+    if (!isPlayable) {
+      controller.setClip(undefined);
+      return;
+    }
+    const requestedPositionSec = params.lessonId === lesson.id ? params.positionSec : undefined;
+    if (controller.store.getState().clipId !== lesson.id) {
+      controller.setClip(createClip('lesson', lesson, getResumePosition(getLessonProgress(lesson))));
+    }
+    if (requestedPositionSec !== undefined) controller.seekTo(requestedPositionSec);
+    if (!isOffline && (isOnWifi || params.shouldPlay)) controller.play();
+  });
+
+  // `params` is a new object after each navigation, also to the lesson that is already open.
+  useEffect(() => openLesson(), [controller, lesson.id, isPlayable, params]);
+
+  return controller;
+}
