@@ -9,7 +9,6 @@ import (
 	"ensigo/server/internal/media"
 )
 
-// CreateUpload implements the contract.
 func (s *Server) CreateUpload(ctx context.Context, request contract.CreateUploadRequestObject) (contract.CreateUploadResponseObject, error) {
 	upload, err := s.services.Media.CreateUpload(ctx, getActor(ctx), media.UploadRequest{
 		ID: request.Body.ID, Kind: media.VideoKind(request.Body.Kind), SizeBytes: request.Body.SizeBytes,
@@ -20,7 +19,6 @@ func (s *Server) CreateUpload(ctx context.Context, request contract.CreateUpload
 	return contract.CreateUpload201JSONResponse(s.convertUpload(upload)), nil
 }
 
-// GetUpload implements the contract.
 func (s *Server) GetUpload(ctx context.Context, request contract.GetUploadRequestObject) (contract.GetUploadResponseObject, error) {
 	upload, err := s.services.Media.GetUpload(ctx, getActor(ctx), request.ID)
 	if err != nil {
@@ -29,7 +27,6 @@ func (s *Server) GetUpload(ctx context.Context, request contract.GetUploadReques
 	return contract.GetUpload200JSONResponse(s.convertUpload(upload)), nil
 }
 
-// CancelUpload implements the contract.
 func (s *Server) CancelUpload(ctx context.Context, request contract.CancelUploadRequestObject) (contract.CancelUploadResponseObject, error) {
 	if err := s.services.Media.CancelUpload(ctx, getActor(ctx), request.ID); err != nil {
 		return nil, err
@@ -37,7 +34,6 @@ func (s *Server) CancelUpload(ctx context.Context, request contract.CancelUpload
 	return contract.CancelUpload204Response{}, nil
 }
 
-// SaveUploadChunk implements the contract.
 func (s *Server) SaveUploadChunk(ctx context.Context, request contract.SaveUploadChunkRequestObject) (contract.SaveUploadChunkResponseObject, error) {
 	if err := s.services.Media.SaveChunk(ctx, getActor(ctx), request.ID, request.Index, request.Body); err != nil {
 		return nil, err
@@ -45,7 +41,6 @@ func (s *Server) SaveUploadChunk(ctx context.Context, request contract.SaveUploa
 	return contract.SaveUploadChunk204Response{}, nil
 }
 
-// CompleteUpload implements the contract.
 func (s *Server) CompleteUpload(ctx context.Context, request contract.CompleteUploadRequestObject) (contract.CompleteUploadResponseObject, error) {
 	video, err := s.services.Media.CompleteUpload(ctx, getActor(ctx), request.ID)
 	if err != nil {
@@ -54,7 +49,6 @@ func (s *Server) CompleteUpload(ctx context.Context, request contract.CompleteUp
 	return contract.CompleteUpload200JSONResponse(s.convertVideo(video)), nil
 }
 
-// GetVideoPlayback implements the contract.
 func (s *Server) GetVideoPlayback(ctx context.Context, request contract.GetVideoPlaybackRequestObject) (contract.GetVideoPlaybackResponseObject, error) {
 	playback, err := s.services.Media.GetVideoPlayback(ctx, getActor(ctx), request.ID)
 	if err != nil {
@@ -63,7 +57,6 @@ func (s *Server) GetVideoPlayback(ctx context.Context, request contract.GetVideo
 	return contract.GetVideoPlayback200JSONResponse(convertPlayback(playback)), nil
 }
 
-// SavePhoto implements the contract.
 func (s *Server) SavePhoto(ctx context.Context, request contract.SavePhotoRequestObject) (contract.SavePhotoResponseObject, error) {
 	photo, err := s.services.Media.SavePhoto(ctx, getActor(ctx), request.ID, media.PhotoPurpose(request.Params.Purpose), request.Body)
 	if err != nil {

@@ -10,7 +10,6 @@ import (
 	"ensigo/server/internal/short"
 )
 
-// ListShorts implements the contract.
 func (s *Server) ListShorts(ctx context.Context, request contract.ListShortsRequestObject) (contract.ListShortsResponseObject, error) {
 	page, err := s.services.Short.ListFeed(ctx, pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
@@ -19,7 +18,6 @@ func (s *Server) ListShorts(ctx context.Context, request contract.ListShortsRequ
 	return contract.ListShorts200JSONResponse{Items: mapSlice(page.Items, s.convertShort), NextCursor: page.NextCursor}, nil
 }
 
-// GetShortPlayback implements the contract.
 func (s *Server) GetShortPlayback(ctx context.Context, request contract.GetShortPlaybackRequestObject) (contract.GetShortPlaybackResponseObject, error) {
 	playback, err := s.services.Short.GetPlayback(ctx, request.ID)
 	if err != nil {
@@ -28,7 +26,6 @@ func (s *Server) GetShortPlayback(ctx context.Context, request contract.GetShort
 	return contract.GetShortPlayback200JSONResponse(convertPlayback(playback)), nil
 }
 
-// RecordShortView implements the contract.
 func (s *Server) RecordShortView(ctx context.Context, request contract.RecordShortViewRequestObject) (contract.RecordShortViewResponseObject, error) {
 	if err := s.services.Short.RecordView(ctx, getActor(ctx), request.ID); err != nil {
 		return nil, err
@@ -36,7 +33,6 @@ func (s *Server) RecordShortView(ctx context.Context, request contract.RecordSho
 	return contract.RecordShortView204Response{}, nil
 }
 
-// ListAuthoredShorts implements the contract.
 func (s *Server) ListAuthoredShorts(ctx context.Context, request contract.ListAuthoredShortsRequestObject) (contract.ListAuthoredShortsResponseObject, error) {
 	page, err := s.services.Short.ListAuthoredShorts(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
@@ -45,7 +41,6 @@ func (s *Server) ListAuthoredShorts(ctx context.Context, request contract.ListAu
 	return contract.ListAuthoredShorts200JSONResponse{Items: mapSlice(page.Items, s.convertAuthoredShort), NextCursor: page.NextCursor}, nil
 }
 
-// CreateShort implements the contract.
 func (s *Server) CreateShort(ctx context.Context, request contract.CreateShortRequestObject) (contract.CreateShortResponseObject, error) {
 	created, err := s.services.Short.CreateShort(ctx, getActor(ctx), short.Request{
 		ID: request.Body.ID, Title: request.Body.Title, Category: string(request.Body.Category), VideoID: request.Body.VideoID,
@@ -56,7 +51,6 @@ func (s *Server) CreateShort(ctx context.Context, request contract.CreateShortRe
 	return contract.CreateShort201JSONResponse(s.convertAuthoredShort(created)), nil
 }
 
-// DeleteShort implements the contract.
 func (s *Server) DeleteShort(ctx context.Context, request contract.DeleteShortRequestObject) (contract.DeleteShortResponseObject, error) {
 	if err := s.services.Short.DeleteShort(ctx, getActor(ctx), request.ID); err != nil {
 		return nil, err

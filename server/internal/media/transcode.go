@@ -65,11 +65,14 @@ func (s *Service) runAttempt(ctx context.Context, video Video, previousMediaKey 
 }
 
 // refundAttempt uncounts an attempt that the video did not spoil, so that a store outage or a
-// deployment never costs the instructor an upload.
+// deployment never costs the instructor an upload. Only a shutdown releases the lease: after an
+// error, its remainder is the retry delay.
 func (s *Service) refundAttempt(ctx context.Context, video Video, attemptError error) error {
-	isShutdown := errors.Is(ctx.Err(), context.Canceled)
-	if errors.Is(attemptError, errTranscoderFailed) && !isShutdown {
+	columns := map[string]any{"attempt_count": video.AttemptCount - 1}
+	if errors.Is(ctx.Err(), context.Canceled) {
+		columns["lease_expires_at"] = nil
+	} else if errors.Is(attemptError, errTranscoderFailed) {
 		return nil
 	}
-	return s.updateLeasedVideo(context.WithoutCancel(ctx), video, map[string]any{"attempt_count": video.AttemptCount - 1})
+	return s.updateLeasedVideo(context.WithoutCancel(ctx), video, columns)
 }

@@ -22,8 +22,8 @@ func TestHDRWhiteIsToneMappedToSDRWhite(t *testing.T) {
 	for transfer, luma := range map[string]string{"arib-std-b67": "693", "smpte2084": "555"} {
 		t.Run(transfer, func(t *testing.T) {
 			t.Parallel()
-			source := generateClip(t, "a.mov", "nullsrc=size=64x36:duration=0.2,format=yuv420p10le,geq="+luma+":512:512,"+
-				"setparams=range=tv:color_primaries=bt2020:colorspace=bt2020nc:color_trc="+transfer)
+			source := generateClip(t, "a.mov", "nullsrc=size=64x36:duration=0.2,format=yuv420p10le,geq="+luma+":512:512",
+				"-vf", "setparams=range=tv:color_primaries=bt2020:colorspace=bt2020nc:color_trc="+transfer)
 
 			poster := openPoster(t, transcodeClip(t, source))
 
