@@ -4,6 +4,7 @@
 CREATE TABLE review_decisions (
     id            uuid PRIMARY KEY,
     reviewer_id   uuid NOT NULL REFERENCES users,
+    author_id     uuid NOT NULL REFERENCES users,
     subject_kind  text NOT NULL CHECK (subject_kind IN ('application', 'course', 'lesson', 'short')),
     subject_id    uuid NOT NULL,
     submission_id uuid UNIQUE,
@@ -12,3 +13,4 @@ CREATE TABLE review_decisions (
     decided_at    timestamptz NOT NULL
 );
 CREATE INDEX review_decisions_subject_id_idx ON review_decisions (subject_id);
+CREATE INDEX review_decisions_author_id_idx ON review_decisions (author_id);

@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -94,14 +93,14 @@ func listTiers(db *gorm.DB, actor account.Actor, filter Filter) ([]clause.Expr, 
 		return singleTier, nil
 	}
 
-	var enterprises pq.StringArray
-	if err := db.Raw("SELECT enterprises FROM users WHERE id = ?", actor.UserID).Row().Scan(&enterprises); err != nil {
-		return nil, fmt.Errorf("find enterprises: %w", err)
+	user, err := account.FindUser(db, actor.UserID)
+	if err != nil || len(user.Enterprises) == 0 {
+		return singleTier, err
 	}
-	if len(enterprises) == 0 {
-		return singleTier, nil
-	}
-	return []clause.Expr{gorm.Expr("e.category = ANY (?::text[])", enterprises), gorm.Expr("e.category <> ALL (?::text[])", enterprises)}, nil
+	return []clause.Expr{
+		gorm.Expr("e.category = ANY (?::text[])", user.Enterprises),
+		gorm.Expr("e.category <> ALL (?::text[])", user.Enterprises),
+	}, nil
 }
 
 func filterCatalog(db *gorm.DB, filter Filter) *gorm.DB {

@@ -26,10 +26,7 @@ func (s *Service) CreateCourse(ctx context.Context, actor account.Actor, courseI
 		return Authored{}, err
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		application, err := instructor.LockApplication(tx, actor.UserID)
-		if errors.Is(err, apperror.ErrNotFound) {
-			return ErrApplicationRequired
-		}
+		application, err := instructor.RequireApplication(tx, actor.UserID)
 		if err != nil {
 			return err
 		}
@@ -41,7 +38,7 @@ func (s *Service) CreateCourse(ctx context.Context, actor account.Actor, courseI
 
 	authored, err := s.GetAuthoredCourse(ctx, actor, courseID)
 	if errors.Is(err, apperror.ErrNotFound) {
-		return Authored{}, ErrIDConflict
+		return Authored{}, apperror.ErrIDConflict
 	}
 	return authored, err
 }

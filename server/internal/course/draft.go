@@ -48,7 +48,7 @@ func cleanDetails(details Details) (Details, error) {
 
 func cleanDraft(draft Draft) (Draft, error) {
 	if draft.countLessons() > MaxLessonCount {
-		return Draft{}, apperror.NewFieldError("modules", "too_many", fmt.Sprintf("must have at most %d lessons in all", MaxLessonCount))
+		return Draft{}, apperror.NewLimitError("modules", "too_many", MaxLessonCount)
 	}
 	details, err := cleanDetails(draft.Details)
 	if err != nil {

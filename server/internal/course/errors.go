@@ -6,10 +6,8 @@ import "ensigo/server/internal/apperror"
 
 // Errors of authoring.
 var (
-	ErrApplicationRequired    = apperror.New(apperror.KindForbidden, "application_required", "the user has not applied to teach")
 	ErrApplicationNotApproved = apperror.New(apperror.KindConflict, "application_not_approved", "the author's application is not approved")
 	ErrFirstCourseExists      = apperror.New(apperror.KindConflict, "first_course_exists", "a pending applicant may create only one course")
-	ErrIDConflict             = apperror.New(apperror.KindConflict, "id_conflict", "the ID belongs to another course")
 	ErrRevisionInReview       = apperror.New(apperror.KindConflict, "revision_in_review", "a submitted revision must be withdrawn before it is changed")
 	ErrStaleDraft             = apperror.New(apperror.KindConflict, "stale_draft", "baseVersion is not the current version of the course")
 	ErrIncomplete             = apperror.New(apperror.KindConflict, "course_incomplete", "the revision has submitBlockers")

@@ -35,6 +35,9 @@ func DeleteUserData(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 		if err := unlist(tx, course.ID, now); err != nil {
 			return err
 		}
+		if err := updateCourse(tx, course.ID, map[string]any{"takedown_reason": nil}); err != nil {
+			return err
+		}
 		if err := deleteOpenRevision(tx, course); err != nil {
 			return err
 		}

@@ -34,7 +34,8 @@ type outlineRow struct {
 	LessonID      *uuid.UUID
 	LessonTitle   string
 	BlockedReason *string
-	Video         *media.Video `gorm:"embedded"`
+	// Video is zero for a lesson that has none.
+	Video media.Video `gorm:"embedded"`
 }
 
 const outlineQuery = `
@@ -70,10 +71,15 @@ func appendOutlineRow(modules []Module, row outlineRow) []Module {
 	if len(modules) == 0 || modules[len(modules)-1].ID != row.ModuleID {
 		modules = append(modules, Module{ID: row.ModuleID, Title: row.ModuleTitle})
 	}
-	if row.LessonID != nil {
-		module := &modules[len(modules)-1]
-		module.Lessons = append(module.Lessons, Lesson{*row.LessonID, row.LessonTitle, row.Video, row.BlockedReason})
+	if row.LessonID == nil {
+		return modules
 	}
+	lesson := Lesson{ID: *row.LessonID, Title: row.LessonTitle, BlockedReason: row.BlockedReason}
+	if row.Video.ID != uuid.Nil {
+		lesson.Video = &row.Video
+	}
+	module := &modules[len(modules)-1]
+	module.Lessons = append(module.Lessons, lesson)
 	return modules
 }
 

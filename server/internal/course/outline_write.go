@@ -8,6 +8,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"ensigo/server/internal/apperror"
 )
 
 type revisionModule struct {
@@ -78,7 +80,7 @@ func createLessons(tx *gorm.DB, courseID uuid.UUID, rows []revisionLesson) error
 		return fmt.Errorf("check lesson IDs: %w", err)
 	}
 	if conflictCount > 0 {
-		return ErrIDConflict.WithMessage("a lesson ID belongs to another course")
+		return apperror.ErrIDConflict.WithMessage("a lesson ID belongs to another course")
 	}
 	if err := tx.Create(&rows).Error; err != nil {
 		return fmt.Errorf("create lessons: %w", err)

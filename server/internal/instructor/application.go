@@ -3,6 +3,7 @@ package instructor
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -30,7 +31,7 @@ const (
 // Errors of applications.
 var (
 	ErrReviewerCannotTeach = apperror.New(apperror.KindForbidden, "reviewer_cannot_teach", "a reviewer cannot apply to teach")
-	ErrProfileIncomplete   = apperror.New(apperror.KindConflict, "profile_incomplete", "the user's profile has no name")
+	ErrApplicationRequired = apperror.New(apperror.KindForbidden, "application_required", "the user has not applied to teach")
 	ErrNotEditable         = apperror.New(apperror.KindConflict, "application_not_editable", "only a rejected application can be changed")
 )
 
@@ -61,8 +62,9 @@ func (Application) TableName() string {
 
 // Service serves applicants and instructors.
 type Service struct {
-	DB    *gorm.DB
-	Clock clockwork.Clock
+	DB      *gorm.DB
+	Clock   clockwork.Clock
+	Account *account.Service
 }
 
 // GetApplication returns the application of actor, or apperror.ErrNotFound.
@@ -81,6 +83,15 @@ func FindApplication(tx *gorm.DB, userID uuid.UUID) (Application, error) {
 // A transaction that also locks a course must lock the application first.
 func LockApplication(tx *gorm.DB, userID uuid.UUID) (Application, error) {
 	return FindApplication(tx.Clauses(database.ForUpdate), userID)
+}
+
+// RequireApplication is LockApplication for an operation that ErrApplicationRequired refuses to other users.
+func RequireApplication(tx *gorm.DB, userID uuid.UUID) (Application, error) {
+	application, err := LockApplication(tx, userID)
+	if errors.Is(err, apperror.ErrNotFound) {
+		return Application{}, ErrApplicationRequired
+	}
+	return application, err
 }
 
 // SetFirstCourse records the one course that a pending applicant may create.

@@ -3,7 +3,7 @@
 package instructor
 
 import (
-	"fmt"
+	"errors"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,7 +23,8 @@ func LockSubmission(tx *gorm.DB, applicationID, submissionID uuid.UUID) (Applica
 		return Application{}, database.MapNotFound(err)
 	}
 	// An approval updates the user, whose row every transaction locks before the application.
-	if _, err := lockUser(tx, application.UserID); err != nil {
+	// If the user was deleted meanwhile, LockApplication reports that.
+	if _, err := account.LockUser(tx, application.UserID); err != nil && !errors.Is(err, apperror.ErrUnauthenticated) {
 		return Application{}, err
 	}
 	application, err := LockApplication(tx, application.UserID)
@@ -38,8 +39,8 @@ func LockSubmission(tx *gorm.DB, applicationID, submissionID uuid.UUID) (Applica
 
 // ApproveApplication approves a locked application and makes its user an instructor.
 func ApproveApplication(tx *gorm.DB, application Application) error {
-	if err := tx.Table("users").Where("id = ?", application.UserID).Update("role", account.RoleInstructor).Error; err != nil {
-		return fmt.Errorf("grant instructor role: %w", err)
+	if err := account.SetRole(tx, application.UserID, account.RoleInstructor); err != nil {
+		return err
 	}
 	return updateApplication(tx, application, map[string]any{"status": StatusApproved})
 }

@@ -30,11 +30,6 @@ type Form struct {
 	PhotoIDs     []uuid.UUID
 }
 
-type applicant struct {
-	Name string
-	Role account.Role
-}
-
 // SubmitApplication makes the application of actor pending. Repeating a pending submission returns it.
 func (s *Service) SubmitApplication(ctx context.Context, actor account.Actor, form Form) (Application, error) {
 	form, err := cleanForm(form)
@@ -65,26 +60,18 @@ func (s *Service) SubmitApplication(ctx context.Context, actor account.Actor, fo
 	return s.GetApplication(ctx, actor)
 }
 
+// checkApplicant locks the user, which also serializes concurrent first submissions.
 func checkApplicant(tx *gorm.DB, userID uuid.UUID) error {
-	user, err := lockUser(tx, userID)
+	user, err := account.LockUser(tx, userID)
 	switch {
 	case err != nil:
 		return err
 	case user.Role == account.RoleReviewer:
 		return ErrReviewerCannotTeach
-	case user.Name == "":
-		return ErrProfileIncomplete
+	case !user.IsProfileComplete():
+		return account.ErrProfileIncomplete
 	}
 	return nil
-}
-
-// lockUser serializes a change to an application with any other, with a role change and with account deletion.
-func lockUser(tx *gorm.DB, userID uuid.UUID) (applicant, error) {
-	var user applicant
-	if err := tx.Table("users").Clauses(database.ForUpdate).Take(&user, "id = ?", userID).Error; err != nil {
-		return applicant{}, fmt.Errorf("lock user: %w", err)
-	}
-	return user, nil
 }
 
 func (s *Service) saveSubmission(tx *gorm.DB, application Application, form Form) error {

@@ -42,6 +42,7 @@ const (
 type Record struct {
 	ID           uuid.UUID
 	ReviewerID   uuid.UUID
+	AuthorID     uuid.UUID
 	SubjectKind  SubjectKind
 	SubjectID    uuid.UUID
 	SubmissionID *uuid.UUID
@@ -86,11 +87,21 @@ func (s *Service) applyRecord(
 		if err != nil {
 			return err
 		}
+		record.AuthorID = notice.authorID
 		if err := tx.Create(&record).Error; err != nil {
 			return fmt.Errorf("record decision: %w", err)
 		}
 		return notification.Schedule(tx, notice.authorID, notice.content)
 	})
+}
+
+// DeleteUserData erases the reasons given to a user, which are free text that may name them.
+// Who decided what and when stays.
+func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
+	if err := tx.Model(&Record{}).Where("author_id = ?", userID).Update("reason", "").Error; err != nil {
+		return fmt.Errorf("erase review reasons: %w", err)
+	}
+	return nil
 }
 
 func cleanReason(record Record) (string, error) {
