@@ -8,9 +8,6 @@ import (
 	"ensigo/server/internal/apperror"
 )
 
-// ErrIDConflict reports a client-generated ID that a different request has used.
-var ErrIDConflict = apperror.New(apperror.KindConflict, "id_conflict", "id belongs to a different resource")
-
 // Errors of video uploads and playback.
 var (
 	ErrApplicationRequired = apperror.New(apperror.KindForbidden, "application_required",

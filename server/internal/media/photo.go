@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"ensigo/server/internal/account"
+	"ensigo/server/internal/apperror"
 	"ensigo/server/internal/database"
 )
 
@@ -75,7 +76,7 @@ func (s *Service) findSavedPhoto(ctx context.Context, requested Photo) (Photo, e
 		return Photo{}, err
 	}
 	if saved.OwnerID != requested.OwnerID || saved.Purpose != requested.Purpose {
-		return Photo{}, ErrIDConflict
+		return Photo{}, apperror.ErrIDConflict
 	}
 	return saved, nil
 }

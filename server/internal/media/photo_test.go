@@ -16,6 +16,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"ensigo/server/internal/apperror"
 	"ensigo/server/internal/media"
 	"ensigo/server/internal/media/mediatest"
 )
@@ -155,5 +156,5 @@ func TestAnotherUsersPhotoIDIsAConflict(t *testing.T) {
 
 	_, err := f.service.SavePhoto(t.Context(), f.owner, photo.ID, photo.Purpose, bytes.NewReader(mediatest.GeneratePhoto(t)))
 
-	require.ErrorIs(t, err, media.ErrIDConflict)
+	require.ErrorIs(t, err, apperror.ErrIDConflict)
 }

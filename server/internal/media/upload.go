@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ensigo/server/internal/account"
+	"ensigo/server/internal/apperror"
 	"ensigo/server/internal/database"
 )
 
@@ -59,7 +60,7 @@ func (s *Service) CreateUpload(ctx context.Context, actor account.Actor, request
 		return Upload{}, err
 	}
 	if video.OwnerID != actor.UserID || video.Kind != request.Kind || video.SourceSizeBytes != request.SizeBytes {
-		return Upload{}, ErrIDConflict
+		return Upload{}, apperror.ErrIDConflict
 	}
 	return loadUpload(s.db.WithContext(ctx), video)
 }

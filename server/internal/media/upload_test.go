@@ -92,7 +92,7 @@ func TestAnotherUsersUploadIDIsAConflict(t *testing.T) {
 
 	_, err := f.service.CreateUpload(t.Context(), f.createApplicant(), request)
 
-	require.ErrorIs(t, err, media.ErrIDConflict)
+	require.ErrorIs(t, err, apperror.ErrIDConflict)
 }
 
 func TestAnotherUsersUploadIsNotFound(t *testing.T) {

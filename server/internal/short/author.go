@@ -59,7 +59,7 @@ func (s *Service) CreateShort(ctx context.Context, actor account.Actor, request 
 	case len(shorts) == 0:
 		return Short{}, apperror.NewFieldError("videoId", "invalid", "the video belongs to another short")
 	case shorts[0].VideoID != request.VideoID:
-		return Short{}, media.ErrIDConflict
+		return Short{}, apperror.ErrIDConflict
 	default:
 		return shorts[0], nil
 	}

@@ -48,8 +48,9 @@ var storeContract = map[string]func(*testing.T, storeFixture){
 	},
 	"SignURL is reproducible": func(t *testing.T, f storeFixture) {
 		signedAt := time.Now().Add(-time.Minute)
+		expected := f.signURL(t, signedAt)
 
-		require.Equal(t, f.signURL(t, signedAt), f.signURL(t, signedAt))
+		require.Equal(t, expected, f.signURL(t, signedAt))
 	},
 	"a signed URL serves the object with its content type": func(t *testing.T, f storeFixture) {
 		actual := FetchURL(t, f.signURL(t, time.Now()), nil)
