@@ -1,9 +1,13 @@
 // The browser preview's entry point: the same app, with stand-ins for the phone's services.
+// The stylesheet loads first: NativeWind's web runtime throws if it appears later.
+import '../global.css';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from '../app/App';
 import { expo } from '../app.json';
 import type { Services } from '../services/services';
+import { adoptPresetSession } from './presetSession';
 import { createBrowserFileService } from './services/files';
 import { createBrowserMediaPickerService } from './services/mediaPicker';
 import { createBrowserNetworkService } from './services/network';
@@ -28,4 +32,5 @@ const services: Services = {
   tokenStorage: createBrowserTokenStorageService(),
 };
 
+adoptPresetSession();
 registerRootComponent(() => <App services={services} />);

@@ -9,6 +9,9 @@ export const CONNECTION_TYPE_KEY = 'preview.connectionType';
 /** A localStorage key for the session token. */
 export const TOKEN_KEY = 'preview.sessionToken';
 
+/** A localStorage key for a session, as the API returns it, that the next start-up adopts. */
+export const PRESET_SESSION_KEY = 'preview.presetSession';
+
 declare global {
   interface Window {
     /** Changes the connection type that the app sees, now and after a reload. */

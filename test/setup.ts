@@ -25,13 +25,8 @@ queryClient.setDefaultOptions({
   queries: { ...queries, retry: false, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
-// Responses arrive between a test's steps, so React Query's updates cannot be inside the test's `act`.
-notifyManager.setNotifyFunction((notify) => {
-  const wasActEnvironment = Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT');
-  Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
-  notify();
-  Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', wasActEnvironment);
-});
+// On its default timer, React Query would update components after the test's `act` has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   fakeApi.reset();
