@@ -32,7 +32,8 @@ export type RootStackParamList = {
   Checkout: { courseId: string };
   PurchaseHistory: undefined;
   Receipt: { purchaseId: string };
-  Player: { courseId: string; lessonId?: string; positionSec?: number };
+  /** `shouldPlay` means that the tap that opened it showed the size, so it also plays on mobile data. */
+  Player: { courseId: string; lessonId?: string; positionSec?: number; shouldPlay?: boolean };
   VideoPreview: { videoId: string; title: string; sizeBytes?: number; posterUrl?: string };
 
   CourseQuestions: { courseId: string; courseTitle: string };

@@ -11,6 +11,8 @@ const VARIANTS = {
   selected: { fillClass: 'bg-selected', color: 'onSelected' },
   danger: { fillClass: 'bg-error-container', color: 'error' },
   neutral: { fillClass: 'bg-surface-variant', color: 'onSurface' },
+  surface: { fillClass: 'bg-surface', color: 'onSurface' },
+  overlay: { fillClass: 'bg-white/20', color: 'onMedia' },
   text: { fillClass: '', color: 'primary' },
 } as const;
 

@@ -1,6 +1,7 @@
 // The browser preview's entry point: the same app, with stand-ins for the phone's services.
 // The stylesheet loads first: NativeWind's web runtime throws if it appears later.
 import '../global.css';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 

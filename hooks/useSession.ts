@@ -41,7 +41,14 @@ export function useSignOut() {
   });
 }
 
-export function useDeleteAccount() {
+/** `onDeleted` runs after the screens have gone, when a callback passed to `mutate` no longer would. */
+export function useDeleteAccount(onDeleted: () => void) {
   const services = useServices();
-  return useMutation({ mutationFn: () => deleteCurrentUser(), onSuccess: () => endSession(services) });
+  return useMutation({
+    mutationFn: async () => {
+      await deleteCurrentUser();
+      await endSession(services);
+    },
+    onSuccess: onDeleted,
+  });
 }

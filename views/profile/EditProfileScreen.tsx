@@ -1,7 +1,34 @@
-// The EditProfile screen.
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+// Edits the user's name, district and enterprises.
+import { useTranslation } from 'react-i18next';
 
-export function EditProfileScreen() {
-  return <Screen header={<ScreenHeader />} />;
+import type { RootScreenProps } from '../../app/routes';
+import { Button } from '../../components/Button';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { FormErrorNotice } from '../../components/FormErrorNotice';
+import { FormScreen } from '../../components/FormScreen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { showToast } from '../../stores/toastStore';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
+
+export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
+  const { t } = useTranslation(['profile', 'common']);
+  const { control, isSaving, hasUnsavedChanges, save } = useProfileForm(() => {
+    showToast(t('edit.saved'));
+    navigation.goBack();
+  });
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('edit.title')} />}
+      footer={
+        <>
+          <FormErrorNotice control={control} />
+          <Button label={t('common:actions.save')} isBusy={isSaving} onPress={save} />
+        </>
+      }
+    >
+      <ProfileFields control={control} />
+      <DiscardChangesGuard hasChanges={hasUnsavedChanges} />
+    </FormScreen>
+  );
 }
