@@ -12,6 +12,7 @@ import { useLanguageStore } from '../stores/languageStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { hideToast } from '../stores/toastStore';
 import { FAKE_SERVER_URL, fakeApi } from './fakes/api';
+import { installFakeWebSocket } from './fakes/webSocket';
 
 // A generous limit for `findBy` and `waitFor`, which return as soon as they succeed.
 configure({ asyncUtilTimeout: 15_000 });
@@ -30,6 +31,7 @@ notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   fakeApi.reset();
+  installFakeWebSocket();
   queryClient.clear();
   resetAccountStores();
   hideToast();
