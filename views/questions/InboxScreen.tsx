@@ -1,7 +1,32 @@
-// The Inbox screen.
+// Every thread of an instructor's courses, the most urgent first.
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListSkeleton } from '../../components/ListSkeleton';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useInboxThreads } from '../../hooks/threads';
+import { InboxRow } from './inbox/InboxRow';
 
 export function InboxScreen() {
-  return <Screen header={<ScreenHeader />} />;
+  const { t } = useTranslation('questions');
+  return (
+    <Screen header={<ScreenHeader title={t('inbox.title')} />}>
+      <PagedList
+        query={useInboxThreads()}
+        keyExtractor={(thread) => thread.id}
+        renderItem={({ item }) => (
+          <Card>
+            <InboxRow thread={item} hasCourseTitle />
+          </Card>
+        )}
+        skeleton={<ListSkeleton leading="avatar" />}
+        emptyState={
+          <EmptyState illustration="chat" title={t('inbox.emptyTitle')} message={t('inbox.emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
 }
