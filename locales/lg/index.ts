@@ -6,6 +6,7 @@ import common from './common.json';
 import errors from './errors.json';
 import instructor from './instructor.json';
 import library from './library.json';
+import media from './media.json';
 import player from './player.json';
 import profile from './profile.json';
 import questions from './questions.json';
@@ -20,6 +21,7 @@ export const lg = {
   errors,
   instructor,
   library,
+  media,
   player,
   profile,
   questions,
