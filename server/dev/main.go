@@ -22,13 +22,19 @@ import (
 	"ensigo/server/internal/logging"
 )
 
+type flags struct {
+	shouldSeed, shouldReset, isTemporary bool
+}
+
 func main() {
-	shouldSeed := flag.Bool("seed", true, "load the demo data, unless it is already loaded")
-	shouldReset := flag.Bool("reset", false, "drop the database first")
+	var options flags
+	flag.BoolVar(&options.shouldSeed, "seed", true, "load the demo data, unless it is already loaded")
+	flag.BoolVar(&options.shouldReset, "reset", false, "drop the database first")
+	flag.BoolVar(&options.isTemporary, "temporary", false, "drop the database and the queues on exit")
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runServer(ctx, *shouldSeed, *shouldReset)
+	err := runServer(ctx, options)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "dev server:", err)
@@ -36,7 +42,7 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context, shouldSeed, shouldReset bool) (err error) {
+func runServer(ctx context.Context, options flags) (err error) {
 	listener, err := net.Listen("tcp", cmp.Or(os.Getenv("HTTP_ADDRESS"), "127.0.0.1:8080"))
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
@@ -46,8 +52,11 @@ func runServer(ctx context.Context, shouldSeed, shouldReset bool) (err error) {
 		return err
 	}
 	slog.SetDefault(logging.NewTextLogger(os.Stderr, settings.LogLevel))
-	if err := prepareServices(ctx, settings, shouldReset); err != nil {
+	if err := prepareServices(ctx, settings, options.shouldReset); err != nil {
 		return err
+	}
+	if options.isTemporary {
+		defer func() { err = errors.Join(err, deleteData(context.WithoutCancel(ctx), settings)) }()
 	}
 
 	clock := newOffsetClock()
@@ -68,7 +77,7 @@ func runServer(ctx context.Context, shouldSeed, shouldReset bool) (err error) {
 	}
 
 	loops := append([]app.Loop{process.NewAPILoop(listener, handler), process.RunWorker}, standIns.Loops...)
-	if shouldSeed {
+	if options.shouldSeed {
 		loops = append(loops, func(ctx context.Context) error {
 			if err := loadDemoData(ctx, process.App, standIns); ctx.Err() == nil {
 				return err

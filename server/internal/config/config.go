@@ -1,16 +1,7 @@
 // Package config reads and validates the settings in environment variables. .env.example lists them.
 package config
 
-import (
-	"errors"
-	"fmt"
-	"log/slog"
-	"reflect"
-	"strings"
-
-	"github.com/caarlos0/env/v11"
-	"github.com/go-playground/validator/v10"
-)
+import "log/slog"
 
 // Config holds the settings that every entry point needs. The settings of a production adapter
 // are a separate struct, which only cmd/ensigo parses.
@@ -46,30 +37,4 @@ type Config struct {
 type Database struct {
 	DatabaseURL            string `env:"DATABASE_URL,notEmpty"`
 	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20" validate:"min=2"`
-}
-
-// Parse fills T from environment by its `env` tags, and checks its `validate` tags.
-// A nil environment means the process's own. The error names each invalid variable.
-func Parse[T any](environment map[string]string) (T, error) {
-	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
-	if err != nil {
-		return settings, err
-	}
-
-	validate := validator.New(validator.WithRequiredStructEnabled())
-	validate.RegisterTagNameFunc(func(field reflect.StructField) string {
-		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
-		return name
-	})
-	err = validate.Struct(settings)
-	violations, ok := errors.AsType[validator.ValidationErrors](err)
-	if !ok {
-		return settings, err
-	}
-	descriptions := make([]error, len(violations))
-	for index, violation := range violations {
-		rule := strings.TrimSuffix(violation.Tag()+"="+violation.Param(), "=")
-		descriptions[index] = fmt.Errorf("environment variable %s violates the rule %q", violation.Field(), rule)
-	}
-	return settings, errors.Join(descriptions...)
 }

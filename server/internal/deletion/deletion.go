@@ -4,8 +4,6 @@ package deletion
 
 import (
 	"context"
-	"database/sql"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -19,12 +17,13 @@ import (
 	"ensigo/server/internal/playback"
 	"ensigo/server/internal/purchase"
 	"ensigo/server/internal/question"
+	"ensigo/server/internal/review"
 	"ensigo/server/internal/short"
 )
 
-// The order matters: the first two steps read rows that later steps delete.
+// The order matters: payout.CloseAccount reads the application, which a later step deletes.
 var steps = []func(tx *gorm.DB, userID uuid.UUID) error{
-	eraseReviewReasons,
+	review.DeleteUserData,
 	payout.CloseAccount,
 	purchase.ErasePayerPhones,
 	instructor.DeleteUserData,
@@ -60,21 +59,5 @@ func (s *Service) DeleteAccount(ctx context.Context, actor account.Actor) error 
 		return err
 	}
 	s.Media.RequestCleanup(ctx)
-	return nil
-}
-
-// eraseReviewReasons keeps who decided what and when. A reason is free text that may name the user.
-func eraseReviewReasons(tx *gorm.DB, userID uuid.UUID) error {
-	err := tx.Exec(`
-		UPDATE review_decisions SET reason = ''
-		WHERE subject_id IN (
-			SELECT id FROM instructor_applications WHERE user_id = @user
-			UNION ALL SELECT id FROM shorts WHERE author_id = @user
-			UNION ALL SELECT id FROM courses WHERE instructor_id = @user
-			UNION ALL SELECT lessons.id FROM lessons JOIN courses ON courses.id = course_id WHERE instructor_id = @user
-		)`, sql.Named("user", userID)).Error
-	if err != nil {
-		return fmt.Errorf("erase review reasons: %w", err)
-	}
 	return nil
 }

@@ -15,7 +15,6 @@ import (
 	"ensigo/server/dev/devenv"
 	"ensigo/server/internal/app"
 	"ensigo/server/internal/jobs"
-	"ensigo/server/internal/jobs/jobstest"
 	"ensigo/server/internal/task"
 )
 
@@ -26,7 +25,9 @@ func newClient(t *testing.T, definitions ...task.Definition) *jobs.Client {
 	redisClient, err := app.NewRedisClient(devenv.GetRedisURL())
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, redisClient.Close()) })
-	client := jobs.NewClient(redisClient, jobstest.CreateNamespace(t))
+	namespace := "ensigo-test-" + uuid.NewString()
+	t.Cleanup(func() { assert.NoError(t, devenv.DeleteQueues(context.Background(), devenv.GetRedisURL(), namespace)) })
+	client := jobs.NewClient(redisClient, namespace)
 	client.Register(definitions)
 	return client
 }
