@@ -25,6 +25,7 @@ CREATE TABLE purchases (
 );
 CREATE UNIQUE INDEX purchases_one_open_idx ON purchases (user_id, course_id) WHERE status IN ('initiated', 'pending');
 CREATE INDEX purchases_history_idx ON purchases (user_id, created_at, id);
+CREATE INDEX purchases_course_id_idx ON purchases (course_id);
 CREATE INDEX purchases_payer_phone_idx ON purchases (payer_phone, created_at);
 CREATE INDEX purchases_next_check_at_idx ON purchases (next_check_at) WHERE next_check_at IS NOT NULL;
 CREATE INDEX purchases_unresolved_idx ON purchases (created_at) WHERE settled_at IS NULL;
@@ -76,6 +77,7 @@ CREATE TABLE earnings (
     created_at    timestamptz NOT NULL
 );
 CREATE INDEX earnings_instructor_id_idx ON earnings (instructor_id, created_at) INCLUDE (course_id, gross_ugx, share_ugx, payout_id);
+CREATE INDEX earnings_course_id_idx ON earnings (course_id);
 CREATE INDEX earnings_payout_id_idx ON earnings (payout_id);
 
 -- Every movement of money, for operators.
