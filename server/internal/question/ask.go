@@ -141,7 +141,7 @@ func resolveLesson(tx *gorm.DB, input ThreadInput) (*uuid.UUID, error) {
 
 func mapIDConflict(err error) error {
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return ErrIDConflict
+		return apperror.ErrIDConflict
 	}
 	return err
 }

@@ -18,7 +18,6 @@ var (
 	ErrWaitingLimit          = apperror.New(apperror.KindConflict, "waiting_limit_reached", "the learner has 3 waiting threads in this course")
 	ErrThreadClosed          = apperror.New(apperror.KindConflict, "thread_closed", "the thread is closed")
 	ErrInstructorUnavailable = apperror.New(apperror.KindConflict, "instructor_unavailable", "the instructor has deleted their account")
-	ErrIDConflict            = apperror.New(apperror.KindConflict, "id_conflict", "the id belongs to another thread or message")
 )
 
 // Service reads and writes threads.
