@@ -1,7 +1,21 @@
-// The CourseEditor screen.
+// Loads one of the instructor's courses into the editor.
+import { useTranslation } from 'react-i18next';
+
+import type { RootScreenProps } from '../../app/routes';
+import { ListSkeleton } from '../../components/ListSkeleton';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAuthoredCourse } from '../../hooks/useAuthoredCourses';
+import { CourseEditor } from './editor/CourseEditor';
 
-export function CourseEditorScreen() {
-  return <Screen header={<ScreenHeader />} />;
+export function CourseEditorScreen({ route }: RootScreenProps<'CourseEditor'>) {
+  const { t } = useTranslation('instructor');
+  const query = useAuthoredCourse(route.params.courseId);
+  if (query.data) return <CourseEditor course={query.data} onRefresh={query.refetch} />;
+  return (
+    <Screen header={<ScreenHeader title={t('editor.title')} />}>
+      <QueryPlaceholder query={query} skeleton={<ListSkeleton rowCount={4} />} />
+    </Screen>
+  );
 }

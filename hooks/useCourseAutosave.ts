@@ -1,0 +1,69 @@
+// Saves the local edits of every course in the background, also after the editor has closed.
+import { useEffect } from 'react';
+
+import { hasErrorCode } from '../api/apiError';
+import { getRefusalCode, startQueueWorker } from '../api/queueWorker';
+import { getAuthoredCourse, saveCourseDraft } from '../api/generated';
+import { retryRequest } from '../api/retryRequest';
+import {
+  findUnsavedContent,
+  rebaseDraft,
+  removeDraft,
+  updateDraft,
+  useCourseDraftStore,
+} from '../stores/courseDraftStore';
+import { listUnregisteredIds, useUploadStore } from '../stores/uploadStore';
+import type { CourseContent } from '../utils/courseContent';
+import { cacheAuthoredCourse, invalidateAuthoredCourses } from './useAuthoredCourses';
+
+interface SaveJob {
+  id: string;
+  baseVersion: number;
+  content: CourseContent;
+}
+
+function selectSaveJob(): SaveJob | undefined {
+  const unregisteredIds = listUnregisteredIds(useUploadStore.getState());
+  for (const draft of Object.values(useCourseDraftStore.getState().drafts)) {
+    const content = findUnsavedContent(draft, unregisteredIds);
+    if (content && !draft.refusal) return { id: draft.id, baseVersion: draft.baseVersion, content };
+  }
+  return undefined;
+}
+
+async function saveDraft({ id, baseVersion, content }: SaveJob, signal: AbortSignal): Promise<void> {
+  updateDraft(id, { sentContent: content });
+  try {
+    const course = await retryRequest(
+      () => saveCourseDraft(id, { baseVersion, ...content }, { signal }),
+      signal,
+    );
+    await cacheAuthoredCourse(course);
+    updateDraft(id, { baseContent: content, baseVersion: course.version, sentContent: undefined });
+  } catch (error) {
+    if (!hasErrorCode(error, 'stale_draft')) throw error;
+    const course = await retryRequest(() => getAuthoredCourse(id, { signal }), signal);
+    await cacheAuthoredCourse(course);
+    rebaseDraft(course);
+  }
+}
+
+function recordRefusal({ id }: SaveJob, error: unknown): void {
+  // Another phone has deleted the course.
+  if (hasErrorCode(error, 'not_found')) removeDraft(id);
+  updateDraft(id, { sentContent: undefined, refusal: getRefusalCode(error) ?? 'internal' });
+  void invalidateAuthoredCourses();
+}
+
+export function useCourseAutosave(): void {
+  useEffect(
+    () =>
+      startQueueWorker({
+        stores: [useCourseDraftStore, useUploadStore],
+        selectJob: selectSaveJob,
+        runJob: saveDraft,
+        handleFailure: recordRefusal,
+      }),
+    [],
+  );
+}

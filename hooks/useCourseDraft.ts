@@ -1,0 +1,47 @@
+// A course's content with the edits that are still on the phone, and the way to edit it.
+import { useMemo } from 'react';
+
+import type { AuthoredCourse } from '../api/generated';
+import { useIsOffline } from '../stores/connectivityStore';
+import {
+  findDraft,
+  findUnsavedContent,
+  setDraftContent,
+  useCourseDraftStore,
+} from '../stores/courseDraftStore';
+import { listUnregisteredIds, useUploadStore } from '../stores/uploadStore';
+import { type CourseEdit, extractContent, listVideoIds } from '../utils/courseContent';
+import { useUploadActions } from './useUploads';
+
+export type SaveState = 'saved' | 'saving' | 'savedOnPhone' | 'refused';
+
+export function useCourseDraft(course: AuthoredCourse) {
+  const { cancelUpload } = useUploadActions();
+  const localContent = useCourseDraftStore((state) => state.drafts[course.id]?.content);
+  const savedContent = useMemo(() => extractContent(course.revision), [course.revision]);
+
+  /** Applies `edit`, and cancels the uploads of the videos that it removes. */
+  function editCourse(edit: CourseEdit): void {
+    const previousContent = findDraft(course.id)?.content ?? savedContent;
+    const nextContent = edit(previousContent);
+    setDraftContent(course, nextContent);
+
+    const remainingVideoIds = listVideoIds(nextContent);
+    listVideoIds(previousContent)
+      .filter((videoId) => !remainingVideoIds.includes(videoId))
+      .forEach(cancelUpload);
+  }
+
+  return { content: localContent ?? savedContent, editCourse };
+}
+
+export function useSaveState(courseId: string): SaveState {
+  const isOffline = useIsOffline();
+  const draft = useCourseDraftStore((state) => state.drafts[courseId]);
+  const hasUnsavedContent = useUploadStore(
+    (state) => !!draft && !!findUnsavedContent(draft, listUnregisteredIds(state)),
+  );
+  if (draft?.refusal) return 'refused';
+  if (!hasUnsavedContent) return 'saved';
+  return isOffline ? 'savedOnPhone' : 'saving';
+}

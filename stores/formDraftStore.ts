@@ -1,0 +1,17 @@
+// What has been entered in the instructor's long forms, kept until they are submitted.
+import type { ApplicationFormValues, CourseFormValues } from '../utils/instructorSchemas';
+import { createAccountStore } from './accountStore';
+
+export interface FormDrafts {
+  application: ApplicationFormValues;
+  newCourse: CourseFormValues;
+}
+
+export const useFormDraftStore = createAccountStore<Partial<FormDrafts>>('formDrafts', {});
+
+export function setFormDraft<Name extends keyof FormDrafts>(
+  name: Name,
+  values: FormDrafts[Name] | undefined,
+): void {
+  useFormDraftStore.setState({ [name]: values });
+}

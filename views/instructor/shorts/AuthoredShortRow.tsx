@@ -1,0 +1,92 @@
+// One of the instructor's shorts with its state and reason. A press offers to play or delete it.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AuthoredShort } from '../../../api/generated';
+import { Badge } from '../../../components/Badge';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { ListRow } from '../../../components/ListRow';
+import { RemoteImage } from '../../../components/RemoteImage';
+import { useDeleteShort } from '../../../hooks/useAuthoredShorts';
+import { formatClock } from '../../../utils/duration';
+import { formatCount } from '../../../utils/numbers';
+import { joinMetadata } from '../../../utils/text';
+import { ActionSheet } from '../shared/ActionSheet';
+import { describeVideoFailure } from '../uploads/describeVideoFailure';
+import { usePlayVideo } from '../uploads/usePlayVideo';
+
+const STATE_TONES = {
+  uploading: 'warning',
+  processing: 'info',
+  failed: 'error',
+  in_review: 'info',
+  approved: 'success',
+  rejected: 'error',
+} as const;
+
+export function AuthoredShortRow({ short }: { short: AuthoredShort }) {
+  const { t } = useTranslation('instructor');
+  const playVideo = usePlayVideo();
+  const deletion = useDeleteShort(short.id);
+  const [sheet, setSheet] = useState<'menu' | 'delete'>();
+  const closeSheet = () => setSheet(undefined);
+  const { video, viewCount } = short;
+  const state = video.mediaState === 'ready' ? short.status : video.mediaState;
+
+  function describeShort(): string | undefined {
+    if (state === 'failed') return describeVideoFailure(video, 'short', t);
+    if (state === 'rejected') return short.reviewReason;
+    if (state === 'processing') return t('video.processingDetail');
+    if (state === 'uploading') return t('video.unfinished');
+    return joinMetadata(
+      formatClock(video.durationSec ?? 0),
+      state === 'approved' && t('shorts.viewCount', { count: viewCount, number: formatCount(viewCount) }),
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<RemoteImage url={video.poster?.smallUrl} className="h-14 w-11 rounded-badge" />}
+        title={short.title}
+        titleWeight="semibold"
+        subtitle={describeShort()}
+        subtitleColor={STATE_TONES[state] === 'error' ? 'error' : undefined}
+        trailing={
+          <Badge label={t(`shorts.states.${state}`)} tone={STATE_TONES[state]} className="max-w-28" />
+        }
+        onPress={() => setSheet('menu')}
+      />
+      {sheet === 'menu' && (
+        <ActionSheet
+          title={short.title}
+          actions={[
+            video.mediaState === 'ready' && {
+              label: t('video.play'),
+              icon: 'play-outline',
+              onPress: () => playVideo(video, short.title),
+            },
+            {
+              label: t('shorts.delete'),
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: () => setSheet('delete'),
+            },
+          ]}
+          onClose={closeSheet}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={sheet === 'delete'}
+        isDestructive
+        title={t('shorts.deleteTitle')}
+        message={t('shorts.deleteMessage', { title: short.title })}
+        confirmLabel={t('shorts.delete')}
+        isBusy={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess: closeSheet })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
