@@ -30,7 +30,7 @@ func StartServer(t testing.TB) s3.Options {
 
 	arguments := []string{
 		"-logtostderr", "server", "-dir=" + directory, "-ip=127.0.0.1", "-ip.bind=127.0.0.1",
-		"-master.telemetry=false", "-master.peers=none", "-master.volumeSizeLimitMB=64",
+		"-master.telemetry=false", "-master.peers=none", "-master.volumeSizeLimitMB=1024",
 		"-volume.max=16", "-volume.minFreeSpace=0",
 		"-s3", "-s3.ip.bind=127.0.0.1", "-s3.port.iceberg=0", "-s3.config=" + writeIdentities(t, directory, options),
 		"-filer.localSocket=" + filepath.Join(directory, "filer.sock"),
