@@ -23,9 +23,7 @@ import { InboxScreen } from '../views/questions/InboxScreen';
 import { NewQuestionScreen } from '../views/questions/NewQuestionScreen';
 import { OverdueThreadsScreen } from '../views/questions/OverdueThreadsScreen';
 import { ThreadScreen } from '../views/questions/ThreadScreen';
-import { ApplicationReviewScreen } from '../views/review/ApplicationReviewScreen';
 import { CourseReviewScreen } from '../views/review/CourseReviewScreen';
-import { ShortReviewScreen } from '../views/review/ShortReviewScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './routes';
 import { useStackOptions } from './useStackOptions';
@@ -56,9 +54,7 @@ export function RootStack() {
       <Stack.Screen name="NewShort" component={NewShortScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutNumber" component={PayoutNumberScreen} />
-      <Stack.Screen name="ApplicationReview" component={ApplicationReviewScreen} />
       <Stack.Screen name="CourseReview" component={CourseReviewScreen} />
-      <Stack.Screen name="ShortReview" component={ShortReviewScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>

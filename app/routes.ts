@@ -50,9 +50,7 @@ export type RootStackParamList = {
   Earnings: undefined;
   PayoutNumber: undefined;
 
-  ApplicationReview: { applicationId: string };
-  CourseReview: { courseId: string };
-  ShortReview: { shortId: string };
+  CourseReview: { courseId: string; isFromQueue?: boolean };
 
   EditProfile: undefined;
   DeleteAccount: undefined;

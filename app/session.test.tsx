@@ -22,7 +22,8 @@ async function openProfileWithDraft() {
 }
 
 async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names)
+    await userEvent.press(await screen.findByRole('button', { name: new RegExp(name) }));
 }
 
 async function signInAfterExpiry(user: User) {

@@ -63,3 +63,13 @@ test('identifiers that look like phone numbers are kept', () => {
 
   expect(filterEvent(expected)).toEqual(expected);
 });
+
+test('a console breadcrumb keeps its message and drops the logged objects', () => {
+  const data: Record<string, unknown> = {};
+  data.arguments = [data];
+
+  expect(filterBreadcrumb({ category: 'console', message: 'failed', data })).toEqual({
+    category: 'console',
+    message: 'failed',
+  });
+});

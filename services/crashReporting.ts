@@ -1,7 +1,14 @@
 // Sends crash reports to Sentry, without personal data.
-import { captureException, init } from '@sentry/react-native';
+import { type Breadcrumb, captureException, init } from '@sentry/react-native';
 
 import { redactSensitiveData } from '../utils/redaction';
+
+function redactBreadcrumb(breadcrumb: Breadcrumb): Breadcrumb {
+  // A console breadcrumb's data is the logged objects themselves, which may be circular.
+  return redactSensitiveData(
+    breadcrumb.category === 'console' ? { ...breadcrumb, data: undefined } : breadcrumb,
+  );
+}
 
 /** Without a `dsn` nothing is sent. */
 export function startCrashReporting(dsn: string | undefined): void {
@@ -11,8 +18,10 @@ export function startCrashReporting(dsn: string | undefined): void {
     sendDefaultPii: false,
     // Session pings would spend the user's data bundle.
     enableAutoSessionTracking: false,
+    // iOS would record signed URLs in native crash reports, which skip the two hooks below.
+    enableNetworkBreadcrumbs: false,
     beforeSend: redactSensitiveData,
-    beforeBreadcrumb: redactSensitiveData,
+    beforeBreadcrumb: redactBreadcrumb,
   });
 }
 

@@ -29,7 +29,7 @@ export const test = base.extend<Fixtures>({
   serverSettings: [{}, { option: true }],
 
   server: async ({ serverSettings }, provide, testInfo) => {
-    const serverProcess = await startServerProcess(testInfo.parallelIndex, serverSettings);
+    const serverProcess = await startServerProcess(serverSettings);
     await provide(new DevServer(serverProcess.url));
     await serverProcess.stop();
     if (testInfo.status !== testInfo.expectedStatus) {
