@@ -69,13 +69,14 @@ func (c Client) Delete(path string) Response { return c.Send(http.MethodDelete, 
 // Send sends a request, and fails the test if the response violates the contract.
 func (c Client) Send(method, path string, body any) Response {
 	c.T.Helper()
-	response, err := c.exchange(method, path, body)
+	response, err := c.TrySend(method, path, body)
 	assert.NoError(c.T, err, "%s %s", method, path)
 	response.t = c.T
 	return response
 }
 
-func (c Client) exchange(method, path string, body any) (Response, error) {
+// TrySend is Send for a request whose connection may break.
+func (c Client) TrySend(method, path string, body any) (Response, error) {
 	url := path
 	if strings.HasPrefix(path, "/") {
 		url = c.BaseURL + api.BasePath + path
