@@ -31,6 +31,12 @@ func IsConstraintViolation(err error, constraintName string) bool {
 	return ok && postgresError.ConstraintName == constraintName
 }
 
+// IsUnreachable reports whether err is a failure to connect to PostgreSQL.
+func IsUnreachable(err error) bool {
+	_, ok := errors.AsType[*pgconn.ConnectError](err)
+	return ok
+}
+
 // LockKey serializes transactions that use the same key, for limits that have no row to lock.
 func LockKey(tx *gorm.DB, key string) error {
 	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key).Error; err != nil {

@@ -13,6 +13,7 @@ import (
 
 	"ensigo/server/internal/apperror"
 	"ensigo/server/internal/contract"
+	"ensigo/server/internal/database"
 )
 
 // statusClientClosedRequest keeps dropped connections out of the 5xx count. No client receives it.
@@ -48,7 +49,7 @@ func writeError(c *gin.Context, err error) {
 	case errors.Is(c.Request.Context().Err(), context.Canceled):
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
-	case errors.Is(err, context.DeadlineExceeded):
+	case errors.Is(err, context.DeadlineExceeded), database.IsUnreachable(err):
 		appError = errUnavailable
 	default:
 		appError = errInternal

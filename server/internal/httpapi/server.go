@@ -46,7 +46,6 @@ type Options struct {
 
 // Server implements contract.StrictServerInterface.
 type Server struct {
-	contract.StrictServerInterface
 	services Services
 	config   config.Config
 	clock    clockwork.Clock
