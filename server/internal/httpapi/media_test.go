@@ -11,7 +11,6 @@ import (
 
 	"ensigo/server/internal/apitest"
 	"ensigo/server/internal/contract"
-	"ensigo/server/internal/course/coursetest"
 	"ensigo/server/internal/media"
 	"ensigo/server/internal/media/mediatest"
 )
@@ -19,9 +18,7 @@ import (
 func startServerWithAuthor(t *testing.T) (*apitest.Server, apitest.User) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	author := server.CreateLearner()
-	coursetest.Builder{T: t, DB: server.DB, Clock: server.Clock}.MakeInstructor(server.GetActor(author))
-	return server, author
+	return server, server.CreateInstructor()
 }
 
 func uploadAndSignVideo(server *apitest.Server, author apitest.User, kind contract.VideoKind) contract.Playback {
@@ -108,4 +105,21 @@ func TestMessagePhotoIsServedOnlyWithItsSignature(t *testing.T) {
 
 	require.Equal(t, http.StatusOK, mediatest.FetchURL(t, signedURL, nil).StatusCode)
 	require.Equal(t, http.StatusForbidden, mediatest.FetchURL(t, unsignedURL, nil).StatusCode)
+}
+
+func TestCleanupKeepsReferencedMedia(t *testing.T) {
+	server, author := startServerWithAuthor(t)
+	server.PublishShort(author, server.NewShortRequest(author))
+	server.PublishCourse(author, func(draft *contract.CourseDraft) {
+		draft.Details.ThumbnailPhotoID = new(mediatest.CreatePhoto(t, server.DB, author.ID, media.PurposeThumbnail).ID)
+	})
+	applicant, application := server.CreateLearner(), apitest.NewApplicationRequest()
+	application.PhotoIds = []uuid.UUID{mediatest.CreatePhoto(t, server.DB, applicant.ID, media.PurposeFarm).ID}
+	applicant.Put("/instructor/application", application).RequireStatus(http.StatusOK)
+	server.Clock.Advance(media.RetentionPeriod)
+
+	server.RunDueTasks(media.TaskCleanup)
+
+	require.EqualValues(t, 3, server.DB.Find(&[]media.Video{}).RowsAffected)
+	require.EqualValues(t, 2, server.DB.Find(&[]media.Photo{}).RowsAffected)
 }

@@ -28,7 +28,7 @@ func TestAnyoneListsAndPlaysAnApprovedShort(t *testing.T) {
 
 	actual := getShortsFeed(server, "").Items[0]
 
-	require.Equal(t, contract.Person{ID: author.ID, Name: "Sarah Nakato"}, actual.Author)
+	require.Equal(t, contract.Person{ID: author.ID, Name: apitest.InstructorName}, actual.Author)
 	response := server.NewAnonymousClient().Get("/shorts/" + actual.ID.String() + "/playback")
 	video := mediatest.FetchURL(t, apitest.Decode[contract.Playback](response, http.StatusOK).URL, nil)
 	require.Len(t, video.Body, int(actual.SizeBytes))

@@ -21,8 +21,8 @@ import (
 	"ensigo/server/internal/account"
 	"ensigo/server/internal/adapter/disk"
 	"ensigo/server/internal/adapter/ffmpeg"
-	"ensigo/server/internal/course/coursetest"
 	"ensigo/server/internal/database/databasetest"
+	"ensigo/server/internal/instructor"
 	"ensigo/server/internal/media"
 	"ensigo/server/internal/media/mediatest"
 	"ensigo/server/internal/task/tasktest"
@@ -92,20 +92,18 @@ func (h *hookedTranscoder) TranscodeVideo(ctx context.Context, request media.Tra
 func (f *fixture) createLearner() account.Actor {
 	f.userCount++
 	user := account.User{
-		ID: uuid.New(), Phone: fmt.Sprintf("+256772%06d", f.userCount), Name: "Sarah Nakato",
+		ID: uuid.New(), Phone: fmt.Sprintf("+256772%06d", f.userCount), Name: "Sarah Nakato", District: new("Mbale"),
 		Enterprises: []string{}, Role: account.RoleLearner, Language: "en",
 	}
 	require.NoError(f, f.db.Create(&user).Error)
 	return account.Actor{UserID: user.ID, Role: user.Role}
 }
 
-func (f *fixture) getCourseBuilder() coursetest.Builder {
-	return coursetest.Builder{T: f.T, DB: f.db, Clock: f.clock}
-}
-
 func (f *fixture) createApplicant() account.Actor {
 	actor := f.createLearner()
-	f.getCourseBuilder().CreateApplication(actor)
+	form := instructor.Form{Bio: "Bio", Enterprises: []string{"dairy"}, District: "Mbale", MomoNumber: "+256772000111", MomoNetwork: "MTN"}
+	_, err := (&instructor.Service{DB: f.db, Clock: f.clock}).SubmitApplication(f.Context(), actor, form)
+	require.NoError(f, err)
 	return actor
 }
 

@@ -41,6 +41,9 @@ func (s *Service) CreateShort(ctx context.Context, actor account.Actor, request 
 
 	var shorts []Short
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := account.LockUser(tx, actor.UserID); err != nil {
+			return err
+		}
 		if _, err := media.RequireOwnVideos(tx, "videoId", actor.UserID, media.KindShort, request.VideoID); err != nil {
 			return err
 		}
