@@ -1,6 +1,7 @@
 // The production entry point: crash reports, then the app with the phone's own services.
 import { registerRootComponent } from 'expo';
 import { nativeApplicationVersion } from 'expo-application';
+import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { App } from './app/App';
@@ -14,11 +15,13 @@ import type { Services } from './services/services';
 import { createSharingService } from './services/sharing';
 import { createTokenStorageService } from './services/tokenStorage';
 
-startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
+const { serverUrl, sentryDsn }: { serverUrl?: string; sentryDsn?: string } =
+  Constants.expoConfig?.extra ?? {};
+
+startCrashReporting(sentryDsn);
 void preventAutoHideAsync();
 
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when this bundle was built');
+if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when this app was built');
 
 const services: Services = {
   serverUrl,

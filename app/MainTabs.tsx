@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { useColors } from '../hooks/useColors';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useReviewBadgeCount } from '../hooks/useReview';
 import { useTabBadges } from '../hooks/useTabBadges';
 import { TeachScreen } from '../views/instructor/TeachScreen';
 import { ProfileScreen } from '../views/profile/ProfileScreen';
@@ -32,6 +33,7 @@ export function MainTabs() {
   const insets = useSafeAreaInsets();
   const { role, applicationStatus } = useCurrentUser();
   const badges = useTabBadges();
+  const reviewCount = useReviewBadgeCount();
   const canTeach = role === 'instructor' || (role === 'learner' && applicationStatus !== undefined);
 
   function buildOptions(tab: keyof typeof TAB_ICONS, badgeCount = 0): BottomTabNavigationOptions {
@@ -71,7 +73,7 @@ export function MainTabs() {
         <Tabs.Screen name="Teach" component={TeachScreen} options={buildOptions('teach', badges.teach)} />
       )}
       {role === 'reviewer' && (
-        <Tabs.Screen name="Review" component={ReviewScreen} options={buildOptions('review')} />
+        <Tabs.Screen name="Review" component={ReviewScreen} options={buildOptions('review', reviewCount)} />
       )}
       <Tabs.Screen name="Profile" component={ProfileScreen} options={buildOptions('profile')} />
     </Tabs.Navigator>

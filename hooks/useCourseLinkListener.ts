@@ -1,6 +1,6 @@
 // Records the course of the link that opened the app, or that arrives while it runs.
+import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
 
 import { setPendingCourseId } from '../stores/courseLinkStore';
 import { parseCourseLink } from '../utils/courseLink';

@@ -22,9 +22,7 @@ function exportBundles() {
     ['expo', 'export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
-      // Without a server address the entry point throws, and the minifier drops the code after it.
       env: {
-        EXPO_PUBLIC_SERVER_URL: 'https://ensigo.example',
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
