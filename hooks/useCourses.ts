@@ -14,6 +14,7 @@ import { cursorPagination, flattenPages } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
 import { getProgressEntries, removeSyncedProgress } from '../stores/progressStore';
 import { listLessons } from '../utils/lessonProgress';
+import { invalidateLibrary } from './useLibrary';
 
 type CourseFilter = Omit<ListCoursesParams, 'cursor' | 'limit'>;
 type CoursePages = InfiniteData<CourseSummaryPage, string | undefined>;
@@ -56,10 +57,15 @@ export function useFilteredCourses(filter: CourseFilter) {
 export function useCourse(courseId: string, { isAlwaysRefetched = false } = {}) {
   return useQuery({
     queryKey: courseKeys.getDetail(courseId),
-    queryFn: async ({ signal }) => {
+    queryFn: async ({ signal, queryKey }) => {
       const progressSnapshot = getProgressEntries();
       const course = await getCourse(courseId, { signal });
       removeSyncedProgress(listLessons(course), progressSnapshot);
+      // A purchase whose response was lost, or one made on another phone, first shows here.
+      if (course.isOwned && queryClient.getQueryData<CourseDetail>(queryKey)?.isOwned === false) {
+        void invalidateLibrary();
+        void invalidateCourseLists();
+      }
       return course;
     },
     refetchOnMount: isAlwaysRefetched ? 'always' : true,

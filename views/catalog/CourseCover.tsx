@@ -1,5 +1,4 @@
 // The picture at the top of a course, with the free preview for those who have not bought it.
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,9 +13,13 @@ import { joinMetadata } from '../../utils/text';
 
 export const COVER_HEIGHT = 200;
 
-export function CourseCover({ course }: { course: CourseDetail }) {
+interface CourseCoverProps {
+  course: CourseDetail;
+  onSelectLesson: (lessonId: string) => void;
+}
+
+export function CourseCover({ course, onSelectLesson }: CourseCoverProps) {
   const { t } = useTranslation('catalog');
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const previewLesson = listLessons(course).find((lesson) => lesson.isPreview && !isLessonBlocked(lesson));
@@ -31,13 +34,7 @@ export function CourseCover({ course }: { course: CourseDetail }) {
           size="compact"
           icon="play"
           isDisabled={isOffline}
-          onPress={() =>
-            navigation.navigate('Player', {
-              courseId: course.id,
-              lessonId: previewLesson.id,
-              shouldPlay: true,
-            })
-          }
+          onPress={() => onSelectLesson(previewLesson.id)}
           className="self-start"
         />
       )}

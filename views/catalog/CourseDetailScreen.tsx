@@ -16,25 +16,29 @@ import { RatingCard } from './RatingCard';
 
 const TOP_BAR_HEIGHT = 56;
 
-export function CourseDetailScreen({ route }: RootScreenProps<'CourseDetail'>) {
+export function CourseDetailScreen({ navigation, route }: RootScreenProps<'CourseDetail'>) {
   const { t } = useTranslation('catalog');
   const query = useCourse(route.params.courseId);
   const [isCoverHidden, setIsCoverHidden] = useState(false);
   const course = query.data;
   if (!course || isCourseUnavailable(query)) return <CoursePlaceholder query={query} />;
 
+  const playLesson = (lessonId: string) =>
+    navigation.navigate('Player', { courseId: course.id, lessonId, shouldPlay: true });
+
   return (
     <Screen hasTopInset={false} footer={<CourseActions course={course} />}>
       <CourseTopBar course={course} isSolid={isCoverHidden} />
       <CourseOutline
         course={course}
+        onSelectLesson={playLesson}
         onRefresh={query.refetch}
         onScroll={(event) =>
           setIsCoverHidden(event.nativeEvent.contentOffset.y > COVER_HEIGHT - TOP_BAR_HEIGHT)
         }
         header={
           <>
-            <CourseCover course={course} />
+            <CourseCover course={course} onSelectLesson={playLesson} />
             <CourseOverview course={course} />
           </>
         }

@@ -1,5 +1,4 @@
 // The modules and lessons of a course as one recycling list, below a header that scrolls with them.
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +34,7 @@ interface CourseOutlineProps {
   currentLessonId?: string;
   header: ReactElement;
   footer?: ReactElement;
+  onSelectLesson: (lessonId: string) => void;
   onRefresh: () => Promise<unknown>;
   onScroll?: FlashListProps<OutlineRow>['onScroll'];
 }
@@ -44,19 +44,18 @@ export function CourseOutline({
   currentLessonId,
   header,
   footer,
+  onSelectLesson,
   onRefresh,
   onScroll,
 }: CourseOutlineProps) {
   const { t } = useTranslation(['errors', 'common']);
-  const navigation = useNavigation();
   const rows = useMemo(() => buildRows(course.modules), [course.modules]);
   const refreshProps = usePullToRefresh(onRefresh);
 
   function openLesson(lesson: Lesson) {
     if (isLessonLocked(course, lesson)) showToast(t('codes.not_entitled'), 'info');
     else if (getIsOffline()) showToast(t('common:states.offline'), 'info');
-    // On the Player, this replaces the parameters of the current screen.
-    else navigation.navigate('Player', { courseId: course.id, lessonId: lesson.id, shouldPlay: true });
+    else onSelectLesson(lesson.id);
   }
 
   function renderRow({ item: row }: { item: OutlineRow }) {

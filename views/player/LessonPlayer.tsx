@@ -19,10 +19,11 @@ interface LessonPlayerProps {
   course: CourseDetail;
   lesson: Lesson;
   params: PlayerParams;
+  onSelectLesson: (lessonId: string) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function LessonPlayer({ course, lesson, params, onRefresh }: LessonPlayerProps) {
+export function LessonPlayer({ course, lesson, params, onSelectLesson, onRefresh }: LessonPlayerProps) {
   const { t } = useTranslation(['catalog', 'errors']);
   const controller = useLessonPlayback(course, lesson, params);
   const { isFullScreen, toggleFullScreen } = useFullScreen(controller.player);
@@ -61,8 +62,16 @@ export function LessonPlayer({ course, lesson, params, onRefresh }: LessonPlayer
             key={lesson.id}
             course={course}
             currentLessonId={lesson.id}
+            onSelectLesson={onSelectLesson}
             onRefresh={onRefresh}
-            header={<LessonSummary course={course} lesson={lesson} controller={controller} />}
+            header={
+              <LessonSummary
+                course={course}
+                lesson={lesson}
+                controller={controller}
+                onSelectLesson={onSelectLesson}
+              />
+            }
           />
         </View>
       )}

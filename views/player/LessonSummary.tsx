@@ -1,5 +1,4 @@
 // Below the video: the lesson's number and title, Ask question, Next lesson and the rating prompt.
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,11 +18,11 @@ interface LessonSummaryProps {
   course: CourseDetail;
   lesson: Lesson;
   controller: PlaybackController;
+  onSelectLesson: (lessonId: string) => void;
 }
 
-export function LessonSummary({ course, lesson, controller }: LessonSummaryProps) {
+export function LessonSummary({ course, lesson, controller, onSelectLesson }: LessonSummaryProps) {
   const { t } = useTranslation('player');
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const lessons = listLessons(course);
   const playableLessons = lessons.filter((candidate) => !isLessonBlocked(candidate));
@@ -60,13 +59,7 @@ export function LessonSummary({ course, lesson, controller }: LessonSummaryProps
               size="compact"
               trailingIcon={isNextUnlocked ? 'arrow-forward' : 'lock-closed'}
               isDisabled={!isNextUnlocked || isOffline}
-              onPress={() =>
-                navigation.navigate('Player', {
-                  courseId: course.id,
-                  lessonId: nextLesson.id,
-                  shouldPlay: true,
-                })
-              }
+              onPress={() => onSelectLesson(nextLesson.id)}
               className="flex-1"
             />
           )}

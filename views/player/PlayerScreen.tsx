@@ -27,11 +27,21 @@ function useSelectedLesson(
   return selectedLesson;
 }
 
-export function PlayerScreen({ route: { params } }: RootScreenProps<'Player'>) {
+export function PlayerScreen({ navigation, route: { params } }: RootScreenProps<'Player'>) {
   const query = useCourse(params.courseId);
   const course = query.data;
   const lesson = useSelectedLesson(course, params.lessonId);
   if (!course || !lesson || isCourseUnavailable(query)) return <CoursePlaceholder query={query} />;
 
-  return <LessonPlayer course={course} lesson={lesson} params={params} onRefresh={query.refetch} />;
+  return (
+    <LessonPlayer
+      course={course}
+      lesson={lesson}
+      params={params}
+      onSelectLesson={(lessonId) =>
+        navigation.setParams({ lessonId, positionSec: undefined, shouldPlay: true })
+      }
+      onRefresh={query.refetch}
+    />
+  );
 }

@@ -47,7 +47,11 @@ export function ShortsScreen() {
           pagingEnabled
           decelerationRate="fast"
           showsVerticalScrollIndicator={false}
-          onScroll={({ nativeEvent }) => setScrollIndex(Math.round(nativeEvent.contentOffset.y / pageHeight))}
+          onScroll={({ nativeEvent }) =>
+            setScrollIndex(
+              Math.round(nativeEvent.contentOffset.y / nativeEvent.layoutMeasurement.height) || 0,
+            )
+          }
           onEndReachedThreshold={PREFETCH_PAGE_COUNT}
           contentContainerStyle={undefined}
           ItemSeparatorComponent={undefined}

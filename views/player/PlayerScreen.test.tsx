@@ -1,0 +1,238 @@
+// Watching a lesson: starting, resuming, completing and moving on.
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+import type { CourseDetail } from '../../api/generated';
+import type { RootStackParamList } from '../../app/routes';
+import type { ConnectionType } from '../../services/network';
+import { saveLocalProgress } from '../../stores/progressStore';
+import { buildCourse, buildLesson, buildPlayback, COURSE_ID } from '../../test/builders/catalog';
+import { failWith, fakeApi } from '../../test/fakes/api';
+import { createFakeServices } from '../../test/fakes/services';
+import { emitPosition, emitStatus, recordVideoLoads } from '../../test/fakes/videoPlayer';
+import { renderScreen } from '../../test/renderScreen';
+import { PlayerScreen } from './PlayerScreen';
+import { VideoPreviewScreen } from './VideoPreviewScreen';
+
+const PLAYBACK_ROUTE = 'GET /lessons/:id/playback';
+const PROGRESS_ROUTE = 'PUT /lessons/:id/progress';
+const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+const pressButton = async (name: string | RegExp) => userEvent.press(await findButton(name));
+let videoLoads: ReturnType<typeof recordVideoLoads>;
+
+beforeEach(() => {
+  videoLoads = recordVideoLoads();
+  fakeApi.on(PLAYBACK_ROUTE, ({ params }) => buildPlayback(`${params.id}.m3u8`));
+  fakeApi.on(PROGRESS_ROUTE, undefined);
+});
+
+interface PlayerOptions extends Partial<RootStackParamList['Player']> {
+  course?: CourseDetail;
+  connectionType?: ConnectionType;
+}
+
+function renderPlayer({
+  course = buildCourse({ isOwned: true }),
+  connectionType = 'wifi',
+  ...params
+}: PlayerOptions = {}) {
+  const services = createFakeServices();
+  services.network.setConnectionType(connectionType);
+  fakeApi.on('GET /courses/:id', course);
+  return renderScreen(PlayerScreen, { params: { courseId: COURSE_ID, ...params }, services });
+}
+
+async function playTo(positionSec: number, lessonId = 'lesson-1') {
+  const player = await videoLoads.findPlayingPlayer(`${lessonId}.m3u8`);
+  await act(() => {
+    emitStatus(player, 'readyToPlay');
+    emitPosition(player, positionSec);
+  });
+  return player;
+}
+
+test('on mobile data nothing is requested before a tap on the size', async () => {
+  await renderPlayer({ connectionType: 'cellular' });
+  const playButton = await findButton(/Tap to play · 11\sMB/);
+  expect(fakeApi.getRequests(PLAYBACK_ROUTE)).toEqual([]);
+
+  await userEvent.press(playButton);
+
+  await videoLoads.findPlayingPlayer('lesson-1.m3u8');
+});
+
+test('losing Wi-Fi stops the video until a tap', async () => {
+  const { services } = await renderPlayer();
+  const player = await playTo(10);
+
+  await act(() => services.network.setConnectionType('cellular'));
+
+  expect(player).toMatchObject({ playing: false, source: null });
+  expect(await findButton(/Tap to play/)).toBeEnabled();
+});
+
+test('playback is disabled while offline', async () => {
+  const { services } = await renderPlayer({ connectionType: 'cellular' });
+  await findButton(/Tap to play/);
+
+  await act(() => services.network.setConnectionType('none'));
+
+  expect(await findButton("You're offline")).toBeDisabled();
+});
+
+test('Continue resumes the lesson that was last watched on this phone', async () => {
+  saveLocalProgress('lesson-2', { positionSec: 42, completed: false, watchedAt: '2027-01-05T08:00:00Z' });
+  await renderPlayer();
+
+  expect((await videoLoads.findPlayingPlayer('lesson-2.m3u8')).currentTime).toBe(40);
+});
+
+test('a position in the route overrides the saved one', async () => {
+  saveLocalProgress('lesson-3', { positionSec: 80, completed: false, watchedAt: '2027-01-05T08:00:00Z' });
+  await renderPlayer({ lessonId: 'lesson-3', positionSec: 19 });
+
+  expect((await videoLoads.findPlayingPlayer('lesson-3.m3u8')).currentTime).toBe(19);
+});
+
+test('Next lesson unlocks at 90%', async () => {
+  await renderPlayer();
+  await playTo(89);
+  expect(await findButton('Next lesson')).toBeDisabled();
+
+  await playTo(90);
+
+  expect(await findButton('Next lesson')).toBeEnabled();
+  expect(screen.getByText('Lesson 1 of 3')).toBeOnTheScreen();
+});
+
+test('Next lesson plays the following lesson', async () => {
+  await renderPlayer();
+  await playTo(95);
+
+  await pressButton('Next lesson');
+
+  expect((await videoLoads.findPlayingPlayer('lesson-2.m3u8')).currentTime).toBe(0);
+});
+
+test('a completed lesson asks for a rating', async () => {
+  await renderPlayer();
+
+  await playTo(95);
+
+  expect(await screen.findByText('How do you like this course?')).toBeOnTheScreen();
+});
+
+test('returning to a lesson reuses its URL', async () => {
+  await renderPlayer();
+  await playTo(1);
+  await pressButton(/^Setting up the brooder/);
+  await playTo(1, 'lesson-3');
+
+  await pressButton(/^What layers cost/);
+
+  await waitFor(() => expect(videoLoads.listUrls()).toHaveLength(3));
+  expect(fakeApi.getRequests('GET /lessons/lesson-1/playback')).toHaveLength(1);
+});
+
+test('an expired URL is not reused', async () => {
+  fakeApi.on(
+    'GET /lessons/lesson-1/playback',
+    buildPlayback('lesson-1.m3u8', { expiresAt: '2020-01-01T00:00:00Z' }),
+  );
+  await renderPlayer();
+  await playTo(1);
+  await pressButton(/^Setting up the brooder/);
+
+  await pressButton(/^What layers cost/);
+
+  await waitFor(() => expect(fakeApi.getRequests('GET /lessons/lesson-1/playback')).toHaveLength(2));
+});
+
+test('a renewed URL that also fails shows Retry', async () => {
+  await renderPlayer();
+  const player = await playTo(10);
+  fakeApi.on(PLAYBACK_ROUTE, buildPlayback('renewed.m3u8'));
+  await act(() => emitStatus(player, 'error'));
+  await videoLoads.findPlayingPlayer('renewed.m3u8');
+
+  await act(() => emitStatus(player, 'error'));
+
+  expect(await findButton('Retry')).toBeEnabled();
+});
+
+test('a refused lesson shows the reason', async () => {
+  fakeApi.on(PLAYBACK_ROUTE, failWith(403, 'lesson_blocked'));
+  await renderPlayer();
+
+  expect(await screen.findByText('Our review team has removed this lesson.')).toBeOnTheScreen();
+});
+
+test('a blocked lesson is not requested', async () => {
+  const course = buildCourse({ isOwned: true, lessons: [buildLesson(1, { blockedReason: 'Unsafe dose' })] });
+  await renderPlayer({ course, lessonId: 'lesson-1' });
+
+  expect(await screen.findAllByText(/Unsafe dose/)).not.toHaveLength(0);
+  expect(fakeApi.getRequests(PLAYBACK_ROUTE)).toEqual([]);
+});
+
+test('a question carries the lesson and the position', async () => {
+  const { navigations } = await renderPlayer({ lessonId: 'lesson-2' });
+  await playTo(31.7, 'lesson-2');
+
+  await pressButton('Ask question');
+
+  const lesson = { id: 'lesson-2', title: 'Building the house', number: 2, positionSec: 31 };
+  expect(navigations).toMatchObject([{ name: 'NewQuestion', params: { courseId: COURSE_ID, lesson } }]);
+});
+
+test('a preview offers Buy, and records no progress', async () => {
+  await renderPlayer({ course: buildCourse() });
+
+  await playTo(95);
+
+  expect(await findButton(/^Buy/)).toBeEnabled();
+  expect(screen.queryByText('Ask question')).toBeNull();
+  expect(fakeApi.getRequests(PROGRESS_ROUTE)).toEqual([]);
+});
+
+test('the speed button selects the next speed', async () => {
+  await renderPlayer();
+  const player = await playTo(1);
+  await act(() => player.pause());
+
+  await pressButton('Speed 1×');
+
+  expect(player).toMatchObject({ playbackRate: 1.25, playing: false });
+});
+
+test('Android back leaves full screen and keeps the lesson open', async () => {
+  const { services } = await renderPlayer();
+  const player = await playTo(1);
+  await act(() => player.pause());
+  await pressButton('Full screen');
+  expect(services.screenOrientation.orientation).toBe('landscape');
+
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(services.screenOrientation.orientation).toBe('portrait');
+  expect(await screen.findByText('Lesson 1 of 3')).toBeOnTheScreen();
+});
+
+test('leaving the screen sends the position', async () => {
+  await renderPlayer();
+  await playTo(33);
+
+  await pressButton('Back');
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests(PROGRESS_ROUTE)).toMatchObject([{ body: { positionSec: 33 } }]),
+  );
+});
+
+test('an uploaded video plays by its ID', async () => {
+  fakeApi.on('GET /videos/video-1/playback', buildPlayback('video-1.m3u8'));
+
+  await renderScreen(VideoPreviewScreen, { params: { videoId: 'video-1', title: 'Draft lesson' } });
+
+  expect((await videoLoads.findPlayingPlayer('video-1.m3u8')).currentTime).toBe(0);
+});
