@@ -15,6 +15,7 @@ import { createBrowserNetworkService } from './services/network';
 import { createBrowserNotificationService } from './services/notifications';
 import { createBrowserTokenStorageService } from './services/tokenStorage';
 import { SERVER_URL_KEY } from './settings';
+import { adaptVideoElements } from './videoElements';
 
 const services: Services = {
   serverUrl:
@@ -33,5 +34,6 @@ const services: Services = {
   tokenStorage: createBrowserTokenStorageService(),
 };
 
+adaptVideoElements();
 adoptPresetSession();
 registerRootComponent(() => <App services={services} />);

@@ -65,7 +65,6 @@ export const test = base.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    // A browser rejects an interrupted `play()`, which expo-video's web player does not handle.
-    base.expect(uncaughtErrors.filter((error) => error.name !== 'AbortError')).toEqual([]);
+    base.expect(uncaughtErrors).toEqual([]);
   },
 });
