@@ -3,12 +3,11 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- Weight A marks the words that name a course; description words keep the default weight.
 CREATE VIEW listed_courses AS
-SELECT c.id AS course_id, c.instructor_id, c.published_at, u.name AS instructor_name,
+SELECT c.id AS course_id, c.instructor_id, c.published_at, c.rating_count, c.rating_sum, u.name AS instructor_name,
        r.title, r.category, r.spoken_language, r.price_ugx, r.thumbnail_key, r.lesson_count,
-       setweight(to_tsvector('english', r.title || ' ' || u.name || ' ' || r.category), 'A')
-           || to_tsvector('english', r.description) AS search_vector
+       strip(to_tsvector('english', concat_ws(' ', r.title, u.name, r.category))) AS headline_vector,
+       strip(to_tsvector('english', concat_ws(' ', r.title, u.name, r.category, r.description))) AS search_vector
 FROM courses c
 JOIN course_revisions r ON r.id = c.live_revision_id
 JOIN users u ON u.id = c.instructor_id
@@ -19,12 +18,15 @@ CREATE TABLE catalog_entries AS TABLE listed_courses WITH NO DATA;
 ALTER TABLE catalog_entries ADD PRIMARY KEY (course_id), ADD FOREIGN KEY (course_id) REFERENCES courses;
 CREATE INDEX catalog_entries_newest_idx ON catalog_entries (published_at, course_id);
 CREATE INDEX catalog_entries_category_idx ON catalog_entries (category, published_at, course_id);
+CREATE INDEX catalog_entries_language_idx ON catalog_entries (spoken_language, published_at, course_id);
 CREATE INDEX catalog_entries_instructor_idx ON catalog_entries (instructor_id, published_at, course_id);
+CREATE INDEX catalog_entries_headline_idx ON catalog_entries USING gin (headline_vector) WITH (fastupdate = off);
 CREATE INDEX catalog_entries_search_idx ON catalog_entries USING gin (search_vector) WITH (fastupdate = off);
 
 -- The stemmed words of the catalog, against which a misspelled query is corrected.
+-- The C collation keeps the terms with a common prefix adjacent.
 CREATE TABLE search_terms (
-    term text PRIMARY KEY
+    term text COLLATE "C" PRIMARY KEY
 );
 CREATE INDEX search_terms_trigram_idx ON search_terms USING gin (term gin_trgm_ops) WITH (fastupdate = off);
 
@@ -32,7 +34,8 @@ CREATE INDEX search_terms_trigram_idx ON search_terms USING gin (term gin_trgm_o
 -- +goose StatementBegin
 CREATE FUNCTION reindex_instructor_name() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE catalog_entries e SET instructor_name = l.instructor_name, search_vector = l.search_vector
+    UPDATE catalog_entries e
+    SET instructor_name = l.instructor_name, headline_vector = l.headline_vector, search_vector = l.search_vector
     FROM listed_courses l
     WHERE l.course_id = e.course_id AND e.instructor_id = NEW.id;
 

@@ -47,8 +47,8 @@ type catalogKey struct {
 
 const summaryColumns = `
 	e.course_id, e.title, e.category, e.spoken_language, e.thumbnail_key, e.instructor_name, e.price_ugx,
-	e.lesson_count, e.published_at, c.rating_count, c.rating_sum, ?::integer AS tier_index,
-	(SELECT true FROM entitlements WHERE user_id = ? AND course_id = e.course_id) AS is_owned`
+	e.lesson_count, e.published_at, e.rating_count, e.rating_sum, ?::integer AS tier_index,
+	e.course_id IN (SELECT course_id FROM entitlements WHERE user_id = ?) AS is_owned`
 
 // ListCourses returns listed courses: by relevance to filter.Query if there is one, and otherwise
 // with those in actor's enterprises first. It reads a tier only if the earlier ones leave room.
@@ -104,7 +104,7 @@ func listTiers(db *gorm.DB, actor account.Actor, filter Filter) ([]clause.Expr, 
 }
 
 func filterCatalog(db *gorm.DB, filter Filter) *gorm.DB {
-	query := db.Table("catalog_entries e").Joins("JOIN courses c ON c.id = e.course_id")
+	query := db.Table("catalog_entries e")
 	if filter.Category != "" {
 		query = query.Where("e.category = ?", filter.Category)
 	}

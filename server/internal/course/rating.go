@@ -20,7 +20,7 @@ type RatingTotals struct {
 	RatingSum   int
 }
 
-// The CTE and the outer UPDATE share a snapshot, so previous is the rating before this statement.
+// All parts share a snapshot, so previous is the rating before this statement.
 const setRatingStatement = `
 	WITH previous AS (
 		SELECT count(*) AS rating_count, coalesce(sum(stars), 0) AS stars
@@ -28,10 +28,14 @@ const setRatingStatement = `
 	), saved AS (
 		INSERT INTO ratings (user_id, course_id, stars) VALUES (@user, @course, @stars)
 		ON CONFLICT (user_id, course_id) DO UPDATE SET stars = excluded.stars
+	), totals AS (
+		UPDATE courses c
+		SET rating_count = c.rating_count - previous.rating_count + 1, rating_sum = c.rating_sum - previous.stars + @stars
+		FROM previous WHERE c.id = @course
+		RETURNING c.rating_count, c.rating_sum
 	)
-	UPDATE courses c
-	SET rating_count = c.rating_count - previous.rating_count + 1, rating_sum = c.rating_sum - previous.stars + @stars
-	FROM previous WHERE c.id = @course`
+	UPDATE catalog_entries SET rating_count = totals.rating_count, rating_sum = totals.rating_sum
+	FROM totals WHERE course_id = @course`
 
 // GetAverageRating returns the mean number of stars to two decimals. RatingCount must be positive.
 func (t RatingTotals) GetAverageRating() float64 {

@@ -37,7 +37,7 @@ func TestSearchToleratesHowPeopleType(t *testing.T) {
 		"Layers ": "Profitable layers", "LAYER": "Profitable layers", "chiken": "Profitable layers",
 		"vaccination": "Profitable layers", "newcastel": "Profitable layers", "how to vaccinate a chicken": "Profitable layers",
 		"pigery": "Start a piggery", "pig": "Start a piggery", "pigge": "Start a piggery", "\u00a0piggery!": "Start a piggery",
-		"diary": "Dairy on one acre", "okulunda": "Dairy on one acre", "eŋŋaano": "Dairy on one acre",
+		"dairy zzzzq": "Dairy on one acre", "diary": "Dairy on one acre", "okulunda": "Dairy on one acre", "eŋŋaano": "Dairy on one acre",
 	}
 
 	for query, expected := range expectedByQuery {
@@ -105,4 +105,12 @@ func TestBlankSearchListsTheCatalog(t *testing.T) {
 	server.PublishCourse(server.CreateInstructor())
 
 	assert.Equal(t, []string{apitest.CourseTitle}, searchCatalog(server, "  "))
+}
+
+func TestSearchFindsAWordThatContainsAQuote(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	publishDescribedCourse(server, server.CreateInstructor(), "Bees", "See example.org/o'brien for hives.")
+
+	assert.Equal(t, []string{"Bees"}, searchCatalog(server, "example.org/o'brien"))
 }
