@@ -51,7 +51,7 @@ func runServer(ctx context.Context, options flags) (err error) {
 	if err != nil {
 		return err
 	}
-	slog.SetDefault(logging.NewTextLogger(os.Stderr, settings.LogLevel))
+	logging.SetDefault(logging.NewTextLogger(os.Stderr, settings.LogLevel))
 	if err := prepareServices(ctx, settings, options.shouldReset); err != nil {
 		return err
 	}

@@ -5,7 +5,6 @@ package main
 import (
 	"context"
 	"errors"
-	"log/slog"
 	"os"
 
 	"github.com/jonboulle/clockwork"
@@ -42,7 +41,7 @@ func openProcess(ctx context.Context) (*app.Process, error) {
 		return nil, err
 	}
 
-	slog.SetDefault(logging.NewJSONLogger(os.Stderr, settings.LogLevel))
+	logging.SetDefault(logging.NewJSONLogger(os.Stderr, settings.LogLevel))
 	return app.Open(ctx, settings, clock, app.Gateways{
 		MediaGateways: media, PaymentGateways: payments, MessagingGateways: messaging,
 	})

@@ -29,7 +29,7 @@ import (
 var StartTime = time.Date(2026, time.March, 2, 6, 0, 0, 0, time.UTC)
 
 // A failed test shows the server's warnings and errors, without a line per request.
-var configureLogging = sync.OnceFunc(func() { slog.SetDefault(logging.NewTextLogger(os.Stderr, slog.LevelWarn)) })
+var configureLogging = sync.OnceFunc(func() { logging.SetDefault(logging.NewTextLogger(os.Stderr, slog.LevelWarn)) })
 
 // Server is a running API. Background tasks run only when the test asks.
 type Server struct {

@@ -11,7 +11,6 @@ type Config struct {
 	Client     Client
 	RateLimits RateLimits
 	Media      Media
-	Courses    Courses
 	Payments   Payments
 	Messaging  Messaging
 
