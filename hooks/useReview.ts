@@ -56,6 +56,10 @@ export function useReviewBadgeCount(): number {
   return counts ? counts.applicationCount + counts.courseCount + counts.shortCount : 0;
 }
 
+export function refreshReviewCounts(): void {
+  void queryClient.invalidateQueries({ queryKey: reviewKeys.counts });
+}
+
 export function refetchStaleReviewQueries(): void {
   void queryClient.refetchQueries(
     { queryKey: reviewKeys.all, type: 'active', stale: true },
@@ -139,7 +143,7 @@ export function useDecide(subject: ReviewSubject, id: string) {
     mutationFn: (decision: DecisionRequest) => DECISION_REQUESTS[subject](id, decision),
     onSuccess: async () => {
       await removeFromQueue(subject, id);
-      void queryClient.invalidateQueries({ queryKey: reviewKeys.counts });
+      refreshReviewCounts();
       if (subject === 'application') {
         // The decision unblocks the applicant's first course, or returns it to draft.
         void queryClient.invalidateQueries({ queryKey: reviewKeys.getQueue('course') });

@@ -9,9 +9,18 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { TextField } from '../../components/TextField';
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
+import { i18n } from '../../locales/i18n';
 import { createTextSchema } from '../../utils/formSchemas';
 
-const reasonSchema = z.object({ reason: createTextSchema(MAX_MESSAGE_LENGTH) });
+const reasonSchema = z.object({
+  reason: z
+    .string()
+    .refine(
+      (text) => text.trim() !== '',
+      () => ({ message: i18n.t('review:reasonRequired') }),
+    )
+    .pipe(createTextSchema(MAX_MESSAGE_LENGTH)),
+});
 
 type Suggestion = 'photos' | 'experience' | 'quality' | 'unsafe' | 'offTopic';
 
