@@ -22,6 +22,9 @@ import {
 import { cursorPagination, flattenPages, type Page } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
 
+// A socket can die without a close event, so an open thread also polls.
+const OPEN_THREAD_POLL_INTERVAL_MS = 60_000;
+
 const threadKeys = {
   all: ['threads'],
   summaries: ['threads', 'summaries'],
@@ -86,6 +89,7 @@ export function useThread(threadId: string, isEnabled: boolean) {
     queryFn: ({ signal }) => getThread(threadId, { signal }),
     placeholderData: () => findListedThread(threadId),
     enabled: isEnabled,
+    refetchInterval: OPEN_THREAD_POLL_INTERVAL_MS,
     meta: { persist: true },
   });
 }
@@ -97,6 +101,7 @@ export function useMessages(threadId: string, isEnabled: boolean) {
     queryFn: ({ pageParam, signal }) => listMessages(threadId, { cursor: pageParam }, { signal }),
     ...cursorPagination,
     enabled: isEnabled,
+    refetchInterval: OPEN_THREAD_POLL_INTERVAL_MS,
     meta: { persist: true },
   });
 }
@@ -105,10 +110,8 @@ export function useMarkThreadRead(threadId: string) {
   return useMutation({
     mutationFn: (sequence: number) => setThreadReadPosition(threadId, { sequence }),
     onSuccess: () => {
-      queryClient.setQueryData<Thread>(
-        threadKeys.detail(threadId),
-        (thread) => thread && { ...thread, isUnread: false },
-      );
+      // Refetched, because the thread stays unread if it has a message after `sequence`.
+      void queryClient.invalidateQueries({ queryKey: threadKeys.detail(threadId) });
       void queryClient.invalidateQueries({ queryKey: threadKeys.summaries });
     },
   });
