@@ -12,7 +12,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, leading, trailing }: TabHeaderProps) {
   return (
-    <View className="min-h-14 flex-row flex-wrap items-center gap-x-2 px-4 py-1">
+    <View className="min-h-14 flex-row flex-wrap content-center items-center gap-x-2 px-4 py-1">
       {leading}
       <Text variant="title" role="heading" className="grow">
         {title}

@@ -6,7 +6,10 @@ import { useWindowDimensions, View } from 'react-native';
 
 import farmScene from '../../assets/farm-scene.png';
 
-const SCREEN_HEIGHT_FRACTION = 0.35;
+// The picture takes the height that the form leaves, within limits.
+const FORM_HEIGHT = 500;
+const MIN_HEIGHT = 176;
+const MAX_HEIGHT = 320;
 
 export function FarmScene() {
   const { height } = useWindowDimensions();
@@ -18,9 +21,10 @@ export function FarmScene() {
       <Image
         source={farmScene}
         contentFit="cover"
+        contentPosition={{ top: '70%' }}
         accessible={false}
         alt=""
-        style={{ height: height * SCREEN_HEIGHT_FRACTION }}
+        style={{ height: Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, height - FORM_HEIGHT)) }}
       />
     </View>
   );
