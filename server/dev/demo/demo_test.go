@@ -15,6 +15,7 @@ import (
 	"ensigo/server/dev/demo"
 	"ensigo/server/internal/apitest"
 	"ensigo/server/internal/contract"
+	"ensigo/server/internal/media"
 )
 
 func TestInterruptedLoadResumesToTheCompleteDemoData(t *testing.T) {
@@ -29,6 +30,7 @@ func TestInterruptedLoadResumesToTheCompleteDemoData(t *testing.T) {
 	require.Eventually(t, func() bool { return countRows("videos") > 6 }, 5*time.Minute, 20*time.Millisecond)
 	cancel()
 	require.Error(t, <-interrupted)
+	server.Clock.Advance(media.LeaseDuration)
 
 	require.NoError(t, demo.Load(t.Context(), server.App))
 	require.NoError(t, demo.Load(t.Context(), server.App))

@@ -35,7 +35,8 @@ func (s *Service) TranscodeVideo(ctx context.Context, id uuid.UUID) error {
 	if err != nil {
 		return errors.Join(fmt.Errorf("transcode video %s: %w", id, err), s.refundAttempt(ctx, video, err))
 	}
-	if err := s.updateLeasedVideo(ctx, video, columns); err != nil {
+	// A shutdown at this point must not discard the finished work.
+	if err := s.updateLeasedVideo(context.WithoutCancel(ctx), video, columns); err != nil {
 		return err
 	}
 	return s.deleteSource(ctx, id)

@@ -3,8 +3,6 @@ package s3test
 
 import (
 	"encoding/json"
-	"fmt"
-	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -17,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ensigo/server/internal/adapter/s3"
+	"ensigo/server/internal/porttest"
 )
 
 const startupTimeout = 2 * time.Minute
@@ -40,11 +39,11 @@ func StartServer(t testing.TB) s3.Options {
 		"s3.port", "s3.port.grpc", "master.port", "master.port.grpc",
 		"volume.port", "volume.port.grpc", "filer.port", "filer.port.grpc",
 	}
-	ports := findFreePorts(t, len(portFlags))
+	ports := porttest.FindFreePorts(t, len(portFlags))
 	for index, flag := range portFlags {
-		arguments = append(arguments, fmt.Sprintf("-%s=%d", flag, ports[index]))
+		arguments = append(arguments, "-"+flag+"="+ports[index])
 	}
-	options.Endpoint = fmt.Sprintf("http://127.0.0.1:%d", ports[0])
+	options.Endpoint = "http://127.0.0.1:" + ports[0]
 
 	startProcess(t, directory, arguments)
 	createBucket(t, options)
@@ -62,19 +61,6 @@ func writeIdentities(t testing.TB, directory string, options s3.Options) string 
 	path := filepath.Join(directory, "identities.json")
 	require.NoError(t, os.WriteFile(path, data, 0o600))
 	return path
-}
-
-// findFreePorts keeps each listener open until it returns, so that the ports are distinct.
-func findFreePorts(t testing.TB, count int) []int {
-	t.Helper()
-	ports := make([]int, count)
-	for index := range ports {
-		listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
-		require.NoError(t, err)
-		defer listener.Close()
-		ports[index] = listener.Addr().(*net.TCPAddr).Port
-	}
-	return ports
 }
 
 func startProcess(t testing.TB, directory string, arguments []string) {
