@@ -21,8 +21,8 @@ func DeleteQueues(ctx context.Context, redisURL, namespace string) (err error) {
 	defer func() { err = errors.Join(err, client.Close()) }()
 
 	keys := client.Scan(ctx, 0, "asynq:{"+namespace+":*", scanBatchSize).Iterator()
-	for keys.Next(ctx) {
-		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
+	for key := range keys.Vals(ctx) {
+		if err := client.Del(ctx, key).Err(); err != nil {
 			return err
 		}
 	}
