@@ -8,10 +8,12 @@ import { useMessageStore } from '../stores/messageStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { hasCachedMessage, refreshAllThreads, refreshThread } from './threads';
 import { useIsAppActive } from './useIsAppActive';
+import { refreshReviewCounts } from './useReview';
 
-function handleEvent({ threadId, messageId }: RealtimeEvent): void {
+function handleEvent({ type, threadId, messageId }: RealtimeEvent): void {
   // `ready` names no thread: anything may have changed while the socket was closed.
   if (!threadId) return void refreshAllThreads();
+  if (type === 'thread.due') refreshReviewCounts();
   const isKnownMessage =
     messageId !== undefined &&
     (hasCachedMessage(threadId, messageId) ||

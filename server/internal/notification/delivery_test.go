@@ -33,15 +33,17 @@ func TestUserWithATokenGetsAPushAndNoSms(t *testing.T) {
 	assert.Empty(t, f.sms.ListMessages(userPhone))
 }
 
-func TestAnswerReminderAndApplicationDecisionsFallBackToSms(t *testing.T) {
+func TestImportantNotificationsFallBackToSms(t *testing.T) {
 	f := newFixture(t)
 
 	f.deliverContent(answer)
 	f.deliverContent(notification.NewReminder(threadID, "Layers"))
 	f.deliverContent(notification.NewApplicationApproved())
 	f.deliverContent(notification.NewApplicationRejected())
+	f.deliverContent(notification.NewRefund(uuid.New(), "Layers", 20_000))
+	f.deliverContent(notification.NewPayoutFailed(15_000))
 
-	assert.Len(t, f.sms.ListMessages(userPhone), 4)
+	assert.Len(t, f.sms.ListMessages(userPhone), 6)
 }
 
 func TestNewQuestionDoesNotFallBackToSms(t *testing.T) {

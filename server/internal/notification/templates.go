@@ -73,15 +73,15 @@ var templates = map[Kind]template{
 	KindLatePayment: {"course", pushOnly,
 		text{"Payment received", `Your payment came through. "{title}" is now in My Library.`},
 		text{"Ssente zituuse", `Ssente zo zituuse. "{title}" kati guli mu Tterekero lyo.`}},
-	KindRefund: {"purchase", pushOnly,
+	KindRefund: {"purchase", pushOrSms,
 		text{"Refund on the way", `You paid twice for "{title}". We are sending {amount} back to the number that paid.`},
 		text{"Ssente zikuddizibwa", `Wasasula emirundi ebiri ku "{title}". Tuzzaayo {amount} ku nnamba eyasasula.`}},
 	KindPayoutSent: {"earnings", pushOnly,
 		text{"You have been paid", "We sent {amount} to your Mobile Money."},
 		text{"Osasuddwa", "Tuweerezza {amount} ku Mobile Money yo."}},
-	KindPayoutFailed: {"earnings", pushOnly,
-		text{"Payout failed", "We could not send {amount}. It is back in your pending balance. Tap to see why."},
-		text{"Okusasula kugaanye", "Tetusobodde kuweereza {amount}. Zizzeeyo ku ssente zo ezirinze. Nyiga olabe ensonga."}},
+	KindPayoutFailed: {"earnings", pushOrSms,
+		text{"Payout failed", "We could not send {amount}. It is back in your pending balance. Open the app to see why."},
+		text{"Okusasula kugaanye", "Tetusobodde kuweereza {amount}. Zizzeeyo ku ssente zo ezirinze. Ggulawo app olabe ensonga."}},
 }
 
 // codeTemplates hold the SMS of a one-time code, in the GSM alphabet and short enough for autofill.

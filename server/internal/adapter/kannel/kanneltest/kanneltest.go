@@ -4,7 +4,6 @@ package kanneltest
 
 import (
 	"fmt"
-	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -16,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ensigo/server/internal/adapter/kannel"
+	"ensigo/server/internal/porttest"
 )
 
 const (
@@ -66,7 +66,7 @@ type Gateway struct {
 func Start(t testing.TB) *Gateway {
 	t.Helper()
 	directory := t.TempDir()
-	ports := findFreePorts(t, 4)
+	ports := porttest.FindFreePorts(t, 4)
 	adminPort, smsboxPort, smscPort, sendsmsPort := ports[0], ports[1], ports[2], ports[3]
 	configPath := filepath.Join(directory, "kannel.conf")
 	require.NoError(t, os.WriteFile(configPath, fmt.Appendf(nil, configTemplate, adminPort, smsboxPort, smscPort, sendsmsPort), 0o600))
@@ -120,16 +120,4 @@ func readLog(t testing.TB, path string) string {
 	content, err := os.ReadFile(filepath.Clean(path))
 	assert.NoError(t, err)
 	return string(content)
-}
-
-func findFreePorts(t testing.TB, count int) []string {
-	ports := make([]string, count)
-	for index := range ports {
-		listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-		require.NoError(t, err)
-		defer func() { assert.NoError(t, listener.Close()) }()
-		_, ports[index], err = net.SplitHostPort(listener.Addr().String())
-		require.NoError(t, err)
-	}
-	return ports
 }
