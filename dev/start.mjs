@@ -10,11 +10,13 @@ import { parseArgs } from 'node:util';
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const SERVER_PATH = path.resolve('server/bin/ensigo-dev');
 const POLL_INTERVAL_MS = 300;
+const HTTP_ADDRESS = process.env.HTTP_ADDRESS ?? '127.0.0.1:8080';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 
 const { values: options } = parseArgs({
   options: { lan: { type: 'boolean' }, reset: { type: 'boolean' }, 'no-seed': { type: 'boolean' } },
 });
-const { HTTP_ADDRESS = '127.0.0.1:8080', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
 const children = [];
 
 function exitWithMessage(message) {
@@ -68,12 +70,18 @@ startProcess(SERVER_PATH, [`-seed=${!options['no-seed']}`, `-reset=${Boolean(opt
 });
 await waitUntilResponding(`${serverUrl}/healthz`);
 
-const expoEnv = { EXPO_PUBLIC_SERVER_URL: serverUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+// Headless, Expo neither downloads its desktop debugger nor advertises itself on the network.
+const expoEnv = {
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_PUBLIC_SERVER_URL: serverUrl,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+};
 startProcess(
   process.execPath,
   [EXPO_CLI_PATH, 'start', '--web', '--localhost', '--port', PREVIEW_PORT, './dev'],
   {
-    env: { ...expoEnv, BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { ...expoEnv, BROWSER: 'none' },
   },
 );
 await waitUntilResponding(`http://localhost:${PREVIEW_PORT}`);
