@@ -16,6 +16,8 @@ import { HomeTabs } from './HomeTabs';
 import type { MainTabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
+// A longer badge would cover its icon.
+const MAX_BADGE_COUNT = 9;
 
 const TAB_ICONS = {
   home: { active: 'home', inactive: 'home-outline' },
@@ -38,10 +40,11 @@ export function MainTabs() {
 
   function buildOptions(tab: keyof typeof TAB_ICONS, badgeCount = 0): BottomTabNavigationOptions {
     const title = t(`tabs.${tab}`);
+    const badge = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
     return {
       title,
       tabBarAccessibilityLabel: badgeCount > 0 ? `${title}, ${badgeCount}` : title,
-      tabBarBadge: badgeCount > 0 ? badgeCount : undefined,
+      tabBarBadge: badgeCount > 0 ? badge : undefined,
       tabBarIcon: ({ focused }) => (
         <Icon
           name={TAB_ICONS[tab][focused ? 'active' : 'inactive']}
@@ -57,6 +60,7 @@ export function MainTabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarBadgeStyle: { end: -8, fontSize: 11 },
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16, marginHorizontal: -4 },

@@ -1,7 +1,7 @@
 // A FlashList over an infinite query, with its loading, empty, error and offline states, refresh and paging.
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { flattenPages, type Page } from '../api/pagination';
@@ -21,6 +21,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'List
   /** Scrolls with the items, and also shows above the empty state. */
   header?: ReactElement;
   hasOfflineBanner?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 };
