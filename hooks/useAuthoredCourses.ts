@@ -23,7 +23,8 @@ import type { CourseInput } from '../utils/instructorSchemas';
 import { invalidateCourse, invalidateCourseLists } from './useCourses';
 import { useFormPhotos } from './useFormPhotos';
 import { TRANSCODE_POLL_INTERVAL_MS, useInstructorQueryOptions } from './useInstructorQueryOptions';
-import { useUploadActions } from './useUploads';
+import { useServices } from './useServices';
+import { discardCourseUploads } from './useUploads';
 
 const ROOT_KEY = ['authoredCourses'];
 const LIST_KEY = [...ROOT_KEY, 'list'];
@@ -121,12 +122,12 @@ export function useUnlistCourse(courseId: string) {
 
 /** Discards the open revision with its local edits and uploads. A course that was never live is deleted. */
 export function useDiscardCourse(courseId: string, hasLiveRevision: boolean) {
-  const { cancelCourseUploads } = useUploadActions();
+  const { files } = useServices();
   return useMutation({
     mutationFn: () => discardCourseDraft(courseId),
     onSuccess: async () => {
       removeDraft(courseId);
-      cancelCourseUploads(courseId);
+      discardCourseUploads(files, courseId);
       await queryClient.invalidateQueries({ queryKey: hasLiveRevision ? ROOT_KEY : LIST_KEY });
     },
   });

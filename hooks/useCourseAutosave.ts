@@ -2,9 +2,10 @@
 import { useEffect } from 'react';
 
 import { hasErrorCode } from '../api/apiError';
-import { getRefusalCode, startQueueWorker } from '../api/queueWorker';
 import { getAuthoredCourse, saveCourseDraft } from '../api/generated';
+import { getRefusalCode, startQueueWorker } from '../api/queueWorker';
 import { retryRequest } from '../api/retryRequest';
+import type { FileService } from '../services/files';
 import {
   findUnsavedContent,
   rebaseDraft,
@@ -15,6 +16,8 @@ import {
 import { listUnregisteredIds, useUploadStore } from '../stores/uploadStore';
 import type { CourseContent } from '../utils/courseContent';
 import { cacheAuthoredCourse, invalidateAuthoredCourses } from './useAuthoredCourses';
+import { useServices } from './useServices';
+import { discardCourseUploads } from './useUploads';
 
 interface SaveJob {
   id: string;
@@ -48,22 +51,27 @@ async function saveDraft({ id, baseVersion, content }: SaveJob, signal: AbortSig
   }
 }
 
-function recordRefusal({ id }: SaveJob, error: unknown): void {
-  // Another phone has deleted the course.
-  if (hasErrorCode(error, 'not_found')) removeDraft(id);
-  updateDraft(id, { sentContent: undefined, refusal: getRefusalCode(error) ?? 'internal' });
+function recordRefusal(files: FileService, courseId: string, error: unknown): void {
+  if (hasErrorCode(error, 'not_found')) {
+    // Another phone has deleted the course.
+    removeDraft(courseId);
+    discardCourseUploads(files, courseId);
+  } else {
+    updateDraft(courseId, { sentContent: undefined, refusal: getRefusalCode(error) ?? 'internal' });
+  }
   void invalidateAuthoredCourses();
 }
 
 export function useCourseAutosave(): void {
+  const { files } = useServices();
   useEffect(
     () =>
       startQueueWorker({
         stores: [useCourseDraftStore, useUploadStore],
         selectJob: selectSaveJob,
         runJob: saveDraft,
-        handleFailure: recordRefusal,
+        handleFailure: ({ id }, error) => recordRefusal(files, id, error),
       }),
-    [],
+    [files],
   );
 }

@@ -11,12 +11,13 @@ import {
 } from '../stores/courseDraftStore';
 import { listUnregisteredIds, useUploadStore } from '../stores/uploadStore';
 import { type CourseEdit, extractContent, listVideoIds } from '../utils/courseContent';
-import { useUploadActions } from './useUploads';
+import { useServices } from './useServices';
+import { discardUpload } from './useUploads';
 
 export type SaveState = 'saved' | 'saving' | 'savedOnPhone' | 'refused';
 
 export function useCourseDraft(course: AuthoredCourse) {
-  const { cancelUpload } = useUploadActions();
+  const { files } = useServices();
   const localContent = useCourseDraftStore((state) => state.drafts[course.id]?.content);
   const savedContent = useMemo(() => extractContent(course.revision), [course.revision]);
 
@@ -29,7 +30,7 @@ export function useCourseDraft(course: AuthoredCourse) {
     const remainingVideoIds = listVideoIds(nextContent);
     listVideoIds(previousContent)
       .filter((videoId) => !remainingVideoIds.includes(videoId))
-      .forEach(cancelUpload);
+      .forEach((videoId) => discardUpload(files, videoId));
   }
 
   return { content: localContent ?? savedContent, editCourse };

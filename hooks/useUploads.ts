@@ -1,10 +1,13 @@
 // The upload queue as screens see it: what an upload is doing, and the actions on it.
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
+import type { FileService } from '../services/files';
 import { useIsOffline, useIsOnWifi } from '../stores/connectivityStore';
 import {
   addUpload,
   findUpload,
+  listCourseUploads,
   type QueuedUpload,
   removeCancelledUpload,
   selectActiveUpload,
@@ -54,29 +57,27 @@ export function retryUpload(upload: QueuedUpload): string {
   return isClosed ? restart.id : upload.id;
 }
 
-export function useUploadActions() {
+/** Keeps a picked video and queues it. The mutation resolves to the ID of the video. */
+export function useEnqueueUpload(onSuccess?: (videoId: string) => void) {
   const { files } = useServices();
+  return useMutation({
+    mutationFn: async ({ uri, ...upload }: NewUpload) => {
+      const id = randomUUID();
+      addUpload({ id, file: await files.keepFile(uri), ...upload });
+      return id;
+    },
+    onSuccess,
+  });
+}
 
-  /** Keeps the picked video at `uri` and queues it. Returns the ID of the video. */
-  async function enqueueUpload({ uri, ...upload }: NewUpload): Promise<string> {
-    const id = randomUUID();
-    addUpload({ id, file: await files.keepFile(uri), ...upload });
-    return id;
-  }
+/** Cancels an upload and deletes its file. Does nothing for a video that is not in the queue. */
+export function discardUpload(files: FileService, id: string): void {
+  const upload = findUpload(id);
+  if (!upload) return;
+  removeCancelledUpload(id);
+  void files.deleteFile(upload.file);
+}
 
-  /** Does nothing for a video that is not in the queue. */
-  function cancelUpload(id: string): void {
-    const upload = findUpload(id);
-    if (!upload) return;
-    removeCancelledUpload(id);
-    void files.deleteFile(upload.file);
-  }
-
-  function cancelCourseUploads(courseId: string): void {
-    for (const { id, target } of useUploadStore.getState().uploads) {
-      if (target.kind === 'lesson' && target.courseId === courseId) cancelUpload(id);
-    }
-  }
-
-  return { enqueueUpload, cancelUpload, cancelCourseUploads };
+export function discardCourseUploads(files: FileService, courseId: string): void {
+  listCourseUploads(useUploadStore.getState(), courseId).forEach(({ id }) => discardUpload(files, id));
 }

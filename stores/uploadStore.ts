@@ -47,6 +47,10 @@ export function selectActiveUpload({ uploads }: UploadState, isOnWifi: boolean):
   );
 }
 
+export function listCourseUploads({ uploads }: UploadState, courseId: string): QueuedUpload[] {
+  return uploads.filter(({ target }) => target.kind === 'lesson' && target.courseId === courseId);
+}
+
 export function listUnregisteredIds({ uploads }: UploadState): string[] {
   return uploads.filter((upload) => !upload.isRegistered).map((upload) => upload.id);
 }

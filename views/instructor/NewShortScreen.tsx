@@ -1,6 +1,5 @@
 // Records or picks a short, takes its title and category, and queues its upload.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ import { Illustration } from '../../components/Illustration';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { useUploadActions } from '../../hooks/useUploads';
+import { useEnqueueUpload } from '../../hooks/useUploads';
 import { shortSchema } from '../../utils/instructorSchemas';
 import { InvalidFormNotice } from './shared/InvalidFormNotice';
 import { PickedVideoCard } from './uploads/PickedVideoCard';
@@ -24,13 +23,12 @@ import { type CheckedVideo, VideoSourceOptions } from './uploads/VideoSourceOpti
 
 export function NewShortScreen({ navigation }: RootScreenProps<'NewShort'>) {
   const { t } = useTranslation('instructor');
-  const { enqueueUpload } = useUploadActions();
   const [video, setVideo] = useState<CheckedVideo>();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(shortSchema),
     defaultValues: { title: '' },
   });
-  const queueing = useMutation({ mutationFn: enqueueUpload });
+  const queueing = useEnqueueUpload();
 
   // An effect, so that the guard has been lifted before the screen closes.
   useEffect(() => {
@@ -49,7 +47,7 @@ export function NewShortScreen({ navigation }: RootScreenProps<'NewShort'>) {
       <ErrorNotice error={queueing.error} />
       <UploadButtons
         sizeBytes={video.sizeBytes}
-        isBusy={queueing.isPending}
+        isBusy={formState.isSubmitting || queueing.isPending}
         onUpload={(allowsMobileData) => queueShort(video.uri, allowsMobileData)}
       />
     </>

@@ -3,17 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { AuthoredCourseSummary } from '../../../api/generated';
-import { Badge } from '../../../components/Badge';
-import { ListRow } from '../../../components/ListRow';
-import { RemoteImage } from '../../../components/RemoteImage';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import { useCourseDraftStore } from '../../../stores/courseDraftStore';
-import { useUploadStore } from '../../../stores/uploadStore';
+import { listCourseUploads, useUploadStore } from '../../../stores/uploadStore';
 import { COURSE_STATUS_TONES, hasLiveRevision } from '../../../utils/courseStatus';
 import { formatCount } from '../../../utils/numbers';
 import { joinMetadata } from '../../../utils/text';
+import { StatusRow } from '../shared/StatusRow';
 
 export function AuthoredCourseRow({ course }: { course: AuthoredCourseSummary }) {
   const { t } = useTranslation('instructor');
@@ -21,10 +19,7 @@ export function AuthoredCourseRow({ course }: { course: AuthoredCourseSummary })
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
   const localTitle = useCourseDraftStore((state) => state.drafts[course.id]?.content.details.title);
-  const uploadCount = useUploadStore(
-    ({ uploads }) =>
-      uploads.filter(({ target }) => target.kind === 'lesson' && target.courseId === course.id).length,
-  );
+  const uploadCount = useUploadStore((state) => listCourseUploads(state, course.id).length);
 
   function describeCourse(): string {
     const { learnerCount, revisionStatus } = course;
@@ -40,19 +35,12 @@ export function AuthoredCourseRow({ course }: { course: AuthoredCourseSummary })
   }
 
   return (
-    <ListRow
-      leading={<RemoteImage url={course.thumbnail?.smallUrl} className="h-11 w-11 rounded-badge" />}
+    <StatusRow
       title={localTitle ?? course.title}
-      titleWeight="semibold"
-      numberOfLines={2}
-      subtitle={describeCourse()}
-      trailing={
-        <Badge
-          label={t(`courses.statuses.${course.status}`)}
-          tone={COURSE_STATUS_TONES[course.status]}
-          className="max-w-28"
-        />
-      }
+      imageUrl={course.thumbnail?.smallUrl}
+      metadata={describeCourse()}
+      status={{ label: t(`courses.statuses.${course.status}`), tone: COURSE_STATUS_TONES[course.status] }}
+      problem={course.reviewReason}
       onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}
     >
       {uploadCount > 0 && (
@@ -60,11 +48,6 @@ export function AuthoredCourseRow({ course }: { course: AuthoredCourseSummary })
           {t('courses.uploadCount', { count: uploadCount })}
         </Text>
       )}
-      {!!course.reviewReason && (
-        <Text variant="metadata" color="error" numberOfLines={3}>
-          {course.reviewReason}
-        </Text>
-      )}
-    </ListRow>
+    </StatusRow>
   );
 }

@@ -2,13 +2,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { queryClient } from '../../../api/queryClient';
 import { Button } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { RefreshableScrollView } from '../../../components/RefreshableScrollView';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
+import { refreshAllThreads } from '../../../hooks/threads';
 import { useAuthoredCourses } from '../../../hooks/useAuthoredCourses';
+import { invalidateAuthoredShorts } from '../../../hooks/useAuthoredShorts';
 import { useEarnings } from '../../../hooks/useEarnings';
 import { InboxSection } from '../../questions/InboxSection';
 import { EarningsCard } from '../earnings/EarningsCard';
@@ -21,6 +22,8 @@ export function InstructorDashboard() {
   const navigation = useNavigation();
   const earnings = useEarnings();
   const courses = useAuthoredCourses();
+  const refreshAll = () =>
+    Promise.all([earnings.refetch(), courses.refetch(), refreshAllThreads(), invalidateAuthoredShorts()]);
 
   const newShortButton = (
     <Button
@@ -34,7 +37,7 @@ export function InstructorDashboard() {
   return (
     <Screen header={<TabHeader title={t('common:tabs.teach')} trailing={newShortButton} />}>
       <OfflineBanner />
-      <RefreshableScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <RefreshableScrollView onRefresh={refreshAll}>
         {earnings.data ? (
           <EarningsCard earnings={earnings.data} onPress={() => navigation.navigate('Earnings')} />
         ) : (

@@ -1,9 +1,9 @@
 // One payout: its amount, date, destination and state, and the reason if it failed.
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Payout } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';
-import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { formatUgx } from '../../../utils/numbers';
@@ -22,27 +22,23 @@ export function PayoutRow({ payout }: { payout: Payout }) {
     RECIPIENT_FAILURES.find((recipientFailure) => recipientFailure === payout.failure) ?? 'other';
 
   return (
-    <ListRow
-      title={formatUgx(payout.amountUgx)}
-      titleWeight="semibold"
-      subtitle={joinMetadata(formatDate(payout.sentAt ?? payout.createdAt), formatPhone(payout.momoNumber))}
-      trailing={
-        <Badge
-          label={t(`payouts.statuses.${payout.status}`)}
-          tone={STATUS_TONES[payout.status]}
-          className="mt-0.5 self-start"
-        />
-      }
-    >
+    <View className="gap-0.5 px-3.5 py-2.5">
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="label">{formatUgx(payout.amountUgx)}</Text>
+        <Badge label={t(`payouts.statuses.${payout.status}`)} tone={STATUS_TONES[payout.status]} />
+      </View>
+      <Text variant="metadata">
+        {joinMetadata(formatDate(payout.sentAt ?? payout.createdAt), formatPhone(payout.momoNumber))}
+      </Text>
       {payout.status === 'failed' ? (
         <Text variant="metadata" color="error">
           {t(`payouts.failures.${failure}`)} {t('payouts.returned')}
         </Text>
       ) : (
-        <Text variant="metadata" selectable numberOfLines={1}>
+        <Text variant="metadata" selectable>
           {t('payouts.reference', { reference: payout.reference })}
         </Text>
       )}
-    </ListRow>
+    </View>
   );
 }

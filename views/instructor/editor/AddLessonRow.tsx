@@ -39,9 +39,12 @@ export function AddLessonRow({ module }: { module: ModuleDraft }) {
       ) : (
         <ListRow color="onSurfaceVariant" title={t('lesson.limit', { max: MAX_LESSON_COUNT })} />
       )}
-      {isAskingTitle && (
-        <TitleSheet subject="lesson" onSave={addLesson} onClose={() => setIsAskingTitle(false)} />
-      )}
+      <TitleSheet
+        isVisible={isAskingTitle}
+        subject="lesson"
+        onSave={addLesson}
+        onClose={() => setIsAskingTitle(false)}
+      />
       {addedLesson && <LessonVideoSheet lesson={addedLesson} onClose={() => setAddedLesson(undefined)} />}
     </>
   );

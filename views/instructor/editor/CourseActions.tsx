@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useDiscardCourse, useUnlistCourse } from '../../../hooks/useAuthoredCourses';
+import { useCourseDraftStore } from '../../../stores/courseDraftStore';
 import { hasLiveRevision } from '../../../utils/courseStatus';
 import { ConfirmedAction } from './ConfirmedAction';
 import { useEditor } from './editorContext';
@@ -16,7 +17,8 @@ export function CourseActions() {
   const isLive = hasLiveRevision(course);
   const unlisting = useUnlistCourse(course.id);
   const discarding = useDiscardCourse(course.id, isLive);
-  const canDiscard = isEditable && !!course.revisionStatus;
+  const hasLocalEdits = useCourseDraftStore((state) => course.id in state.drafts);
+  const canDiscard = isEditable && (!!course.revisionStatus || hasLocalEdits);
   if (!isLive && !canDiscard) return null;
 
   return (
@@ -32,7 +34,13 @@ export function CourseActions() {
       {course.status === 'published' && (
         <ConfirmedAction name="unlist" mutation={unlisting}>
           {(label, onPress) => (
-            <ListRow icon="eye-off-outline" color="error" title={label} onPress={onPress} />
+            <ListRow
+              icon="eye-off-outline"
+              color="error"
+              title={label}
+              accessibilityLabel={label}
+              onPress={onPress}
+            />
           )}
         </ConfirmedAction>
       )}
@@ -42,7 +50,15 @@ export function CourseActions() {
           mutation={discarding}
           onSuccess={isLive ? undefined : navigation.goBack}
         >
-          {(label, onPress) => <ListRow icon="trash-outline" color="error" title={label} onPress={onPress} />}
+          {(label, onPress) => (
+            <ListRow
+              icon="trash-outline"
+              color="error"
+              title={label}
+              accessibilityLabel={label}
+              onPress={onPress}
+            />
+          )}
         </ConfirmedAction>
       )}
     </ListGroup>

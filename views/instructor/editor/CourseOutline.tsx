@@ -34,13 +34,12 @@ export function CourseOutline() {
           onPress={() => setIsAdding(true)}
         />
       )}
-      {isAdding && (
-        <TitleSheet
-          subject="module"
-          onSave={(title) => editCourse((previous) => addModule(previous, randomUUID(), title))}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
+      <TitleSheet
+        isVisible={isAdding}
+        subject="module"
+        onSave={(title) => editCourse((previous) => addModule(previous, randomUUID(), title))}
+        onClose={() => setIsAdding(false)}
+      />
     </>
   );
 }

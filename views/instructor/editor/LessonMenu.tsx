@@ -94,6 +94,7 @@ export function LessonMenu({ lesson, readyVideo, isUploading, sheet, onSheetChan
     case 'rename':
       return (
         <TitleSheet
+          isVisible
           subject="lesson"
           currentTitle={lesson.title}
           onSave={(title) => changeLesson({ title })}

@@ -31,7 +31,7 @@ const STATE_BADGES = {
 export function LessonRow({ lesson }: { lesson: LessonDraft }) {
   const { t } = useTranslation('instructor');
   const { formatDuration } = useFormatters();
-  const { course, content, editCourse } = useEditor();
+  const { course, content, isEditable, editCourse } = useEditor();
   const upload = useUpload(lesson.videoId);
   const state = getLessonState(
     lesson,
@@ -66,6 +66,7 @@ export function LessonRow({ lesson }: { lesson: LessonDraft }) {
     <View className="flex-1 flex-row items-center">
       <Pressable
         role="button"
+        disabled={!isEditable && state.name !== 'ready'}
         onPress={() => setSheet('menu')}
         className="min-h-14 flex-1 flex-row items-center gap-2 py-2.5 active:opacity-60"
       >

@@ -1,11 +1,10 @@
 // Picks a lesson's video, shows its size, and queues its upload.
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { LessonDraft } from '../../../api/generated';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { useUploadActions } from '../../../hooks/useUploads';
+import { useEnqueueUpload } from '../../../hooks/useUploads';
 import { updateLesson } from '../../../utils/courseContent';
 import { PickedVideoCard } from '../uploads/PickedVideoCard';
 import { UploadButtons } from '../uploads/UploadButtons';
@@ -14,14 +13,10 @@ import { useEditor } from './editorContext';
 
 export function LessonVideoSheet({ lesson, onClose }: { lesson: LessonDraft; onClose: () => void }) {
   const { course, editCourse } = useEditor();
-  const { enqueueUpload } = useUploadActions();
   const [video, setVideo] = useState<CheckedVideo>();
-  const queueing = useMutation({
-    mutationFn: enqueueUpload,
-    onSuccess: (videoId) => {
-      editCourse((previous) => updateLesson(previous, lesson.id, { videoId }));
-      onClose();
-    },
+  const queueing = useEnqueueUpload((videoId) => {
+    editCourse((previous) => updateLesson(previous, lesson.id, { videoId }));
+    onClose();
   });
 
   return (

@@ -53,6 +53,7 @@ export function ModuleMenu({ module, index }: { module: ModuleDraft; index: numb
       )}
       {sheet === 'rename' && (
         <TitleSheet
+          isVisible
           subject="module"
           currentTitle={module.title}
           onSave={(title) => editCourse((previous) => renameModule(previous, module.id, title))}

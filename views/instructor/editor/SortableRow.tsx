@@ -6,6 +6,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '../../../components/Icon';
+import { useColors } from '../../../hooks/useColors';
 import { type Drag, findDropIndex, getRowOffset } from '../../../utils/dragging';
 
 interface SortableRowProps {
@@ -32,6 +33,7 @@ export function SortableRow({
   onDrop,
   children,
 }: SortableRowProps) {
+  const { selected, surface } = useColors();
   const dragGesture = usePanGesture({
     minDistance: ACTIVATION_DISTANCE,
     onUpdate: ({ translationY }) => drag.set({ index, translationY }),
@@ -43,8 +45,10 @@ export function SortableRow({
   });
   const dragStyle = useAnimatedStyle(() => {
     const activeDrag = drag.get();
+    const isDragged = activeDrag?.index === index;
     return {
-      zIndex: activeDrag?.index === index ? 1 : 0,
+      zIndex: isDragged ? 1 : 0,
+      backgroundColor: isDragged ? selected : surface,
       transform: [{ translateY: activeDrag ? getRowOffset(rowHeights, activeDrag, index) : 0 }],
     };
   });
@@ -52,7 +56,7 @@ export function SortableRow({
   return (
     <Animated.View style={dragStyle} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
       <View
-        className={`flex-row bg-surface ${hasDivider ? 'border-b border-outline' : ''} ${hasHandle ? '' : 'pl-3.5'}`}
+        className={`flex-row ${hasDivider ? 'border-b border-outline' : ''} ${hasHandle ? '' : 'pl-3.5'}`}
       >
         {hasHandle && (
           <GestureDetector gesture={dragGesture}>

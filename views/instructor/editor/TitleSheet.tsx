@@ -9,6 +9,8 @@ import { TextField } from '../../../components/TextField';
 import { titleSchema } from '../../../utils/instructorSchemas';
 
 interface TitleSheetProps {
+  /** A sheet that stays mounted while hidden keeps its text after an accidental dismissal. */
+  isVisible: boolean;
   subject: 'module' | 'lesson';
   /** Absent for a new item. */
   currentTitle?: string;
@@ -16,19 +18,24 @@ interface TitleSheetProps {
   onClose: () => void;
 }
 
-export function TitleSheet({ subject, currentTitle, onSave, onClose }: TitleSheetProps) {
+export function TitleSheet({ isVisible, subject, currentTitle, onSave, onClose }: TitleSheetProps) {
   const { t } = useTranslation(['instructor', 'common']);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(titleSchema),
     defaultValues: { title: currentTitle ?? '' },
   });
   const saveTitle = handleSubmit(({ title }) => {
+    reset();
     onClose();
     onSave(title);
   });
 
   return (
-    <BottomSheet isVisible title={t(`${subject}.${currentTitle ? 'rename' : 'new'}`)} onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t(`${subject}.${currentTitle ? 'rename' : 'new'}`)}
+      onClose={onClose}
+    >
       <TextField
         control={control}
         name="title"

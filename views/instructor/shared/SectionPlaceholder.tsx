@@ -1,13 +1,13 @@
 // What one section of a screen shows while its query has no data: offline, the error, or a skeleton.
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { LoadingState } from '../../../components/LoadingState';
 import { Notice } from '../../../components/Notice';
 import { Skeleton } from '../../../components/Skeleton';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useIsOffline } from '../../../stores/connectivityStore';
-import { View } from 'react-native';
 
 interface SectionPlaceholderProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => Promise<unknown> };

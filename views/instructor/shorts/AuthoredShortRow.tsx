@@ -3,15 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuthoredShort } from '../../../api/generated';
-import { Badge } from '../../../components/Badge';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { ListRow } from '../../../components/ListRow';
-import { RemoteImage } from '../../../components/RemoteImage';
 import { useDeleteShort } from '../../../hooks/useAuthoredShorts';
-import { formatClock } from '../../../utils/duration';
 import { formatCount } from '../../../utils/numbers';
 import { joinMetadata } from '../../../utils/text';
 import { ActionSheet } from '../shared/ActionSheet';
+import { StatusRow } from '../shared/StatusRow';
 import { describeVideoFailure } from '../uploads/describeVideoFailure';
 import { usePlayVideo } from '../uploads/usePlayVideo';
 
@@ -25,36 +22,31 @@ const STATE_TONES = {
 } as const;
 
 export function AuthoredShortRow({ short }: { short: AuthoredShort }) {
-  const { t } = useTranslation('instructor');
+  const { t } = useTranslation(['instructor', 'common']);
   const playVideo = usePlayVideo();
   const deletion = useDeleteShort(short.id);
   const [sheet, setSheet] = useState<'menu' | 'delete'>();
   const closeSheet = () => setSheet(undefined);
   const { video, viewCount } = short;
   const state = video.mediaState === 'ready' ? short.status : video.mediaState;
+  const metadata = joinMetadata(
+    t(`common:categories.${short.category}`),
+    state === 'approved' && t('shorts.viewCount', { count: viewCount, number: formatCount(viewCount) }),
+  );
 
-  function describeShort(): string | undefined {
+  function describeProblem(): string | undefined {
     if (state === 'failed') return describeVideoFailure(video, 'short', t);
-    if (state === 'rejected') return short.reviewReason;
-    if (state === 'processing') return t('video.processingDetail');
-    if (state === 'uploading') return t('video.unfinished');
-    return joinMetadata(
-      formatClock(video.durationSec ?? 0),
-      state === 'approved' && t('shorts.viewCount', { count: viewCount, number: formatCount(viewCount) }),
-    );
+    return state === 'uploading' ? t('video.unfinished') : short.reviewReason;
   }
 
   return (
     <>
-      <ListRow
-        leading={<RemoteImage url={video.poster?.smallUrl} className="h-14 w-11 rounded-badge" />}
+      <StatusRow
         title={short.title}
-        titleWeight="semibold"
-        subtitle={describeShort()}
-        subtitleColor={STATE_TONES[state] === 'error' ? 'error' : undefined}
-        trailing={
-          <Badge label={t(`shorts.states.${state}`)} tone={STATE_TONES[state]} className="max-w-28" />
-        }
+        imageUrl={video.poster?.smallUrl}
+        metadata={metadata}
+        status={{ label: t(`shorts.states.${state}`), tone: STATE_TONES[state] }}
+        problem={describeProblem()}
         onPress={() => setSheet('menu')}
       />
       {sheet === 'menu' && (

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
-import { useUpload, useUploadActions } from '../../../hooks/useUploads';
+import { useServices } from '../../../hooks/useServices';
+import { discardUpload, useUpload } from '../../../hooks/useUploads';
 import { CancelUploadSheet } from '../uploads/CancelUploadSheet';
 import { UploadControl } from '../uploads/UploadControl';
 import { UploadProgress } from '../uploads/UploadProgress';
@@ -13,7 +14,7 @@ import { UploadProgress } from '../uploads/UploadProgress';
 export function QueuedShortRow({ uploadId }: { uploadId: string }) {
   const { t } = useTranslation('instructor');
   const upload = useUpload(uploadId);
-  const { cancelUpload } = useUploadActions();
+  const { files } = useServices();
   const [isCancelling, setIsCancelling] = useState(false);
   if (upload?.target.kind !== 'short') return null;
 
@@ -33,7 +34,10 @@ export function QueuedShortRow({ uploadId }: { uploadId: string }) {
         <UploadProgress upload={upload} />
       </ListRow>
       {isCancelling && (
-        <CancelUploadSheet onConfirm={() => cancelUpload(uploadId)} onClose={() => setIsCancelling(false)} />
+        <CancelUploadSheet
+          onConfirm={() => discardUpload(files, uploadId)}
+          onClose={() => setIsCancelling(false)}
+        />
       )}
     </>
   );
