@@ -1,6 +1,7 @@
 // A queue in which one item is open at a time. A decision opens the item after it.
+import type { FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ComponentType, type ReactNode, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { flattenPages, type Page } from '../../api/pagination';
@@ -10,6 +11,8 @@ import type { ReviewSubject } from '../../hooks/useReview';
 import { findNextItemId } from '../../utils/reviewQueue';
 import { DecisionButtons } from './DecisionButtons';
 import { QueueEmptyState } from './QueueEmptyState';
+
+const SCROLL_MARGIN = 12;
 
 interface ExpandableQueueProps<Item> {
   subject: ReviewSubject;
@@ -31,7 +34,14 @@ export function ExpandableQueue<Item extends { id: string; submissionId: string 
 }: ExpandableQueueProps<Item>) {
   const [selectedId, setSelectedId] = useState<string>();
   const items = flattenPages(query.data);
-  const openItem = items.find((item) => item.id === selectedId) ?? items[0];
+  const selectedIndex = items.findIndex((item) => item.id === selectedId);
+  const openItem = items[selectedIndex] ?? items[0];
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  // Opening an item closes another, which would otherwise leave the start of this one off screen.
+  useEffect(() => {
+    if (selectedIndex >= 0) void listRef.current?.scrollToIndex({ index: selectedIndex, viewOffset: -SCROLL_MARGIN });
+  }, [selectedId, selectedIndex]);
 
   function renderItem({ item }: { item: Item }) {
     const isOpen = item.id === openItem?.id;
@@ -57,6 +67,7 @@ export function ExpandableQueue<Item extends { id: string; submissionId: string 
 
   return (
     <PagedList
+      ref={listRef}
       query={query}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}

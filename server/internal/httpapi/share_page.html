@@ -39,7 +39,7 @@
   img { display: block; width: 100%; aspect-ratio: 16 / 9; border-radius: 16px; object-fit: cover; background: var(--outline); }
   h1 { font-size: 22px; line-height: 1.25; }
   h2 { font-size: 17px; }
-  .muted { color: var(--muted); font-size: 13px; }
+  .muted { color: var(--muted); font-size: 13px; font-weight: 400; }
   .description { white-space: pre-line; }
   .card { padding: 12px 16px; border: 1px solid var(--outline); border-radius: 16px; background: var(--surface); }
   ul { padding: 0; list-style: none; }
