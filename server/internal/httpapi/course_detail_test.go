@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -125,4 +126,16 @@ func TestOnlyABuyerCanRate(t *testing.T) {
 		rateCourse(user, published, 5).RequireError(http.StatusForbidden, contract.ErrorCodeNotEntitled)
 	}
 	assert.Nil(t, getCourseDetail(server.NewAnonymousClient(), published).Rating)
+}
+
+func TestCourseDetailNamesAnOpenPurchaseUntilItExpires(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	published, learner := server.PublishCourse(server.CreateInstructor()), server.CreateLearner()
+	expected := server.StartPurchase(learner, published.ID, learner.Phone).ID
+	assert.Equal(t, &expected, getCourseDetail(learner.Client, published).OpenPurchaseID)
+
+	server.Clock.Advance(3 * time.Minute)
+
+	assert.Nil(t, getCourseDetail(learner.Client, published).OpenPurchaseID)
 }
