@@ -1,11 +1,11 @@
 // Full-screen playback: turns the screen for a wide video, and makes Back leave full screen first.
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import type { VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 
+import type { PlaybackController } from '../services/playbackController';
 import { useServices } from './useServices';
 
-export function useFullScreen(player: VideoPlayer) {
+export function useFullScreen(controller: PlaybackController) {
   const { screenOrientation } = useServices();
   const [isRequested, setIsRequested] = useState(false);
   const isFullScreen = useIsFocused() && isRequested;
@@ -13,11 +13,10 @@ export function useFullScreen(player: VideoPlayer) {
   usePreventRemove(isFullScreen, () => setIsRequested(false));
 
   useEffect(() => {
-    const videoSize = player.videoTrack?.size;
-    if (!isFullScreen || (videoSize && videoSize.height > videoSize.width)) return;
+    if (!isFullScreen || controller.store.getState().orientation === 'portrait') return;
     void screenOrientation.lockLandscape();
     return () => void screenOrientation.lockPortrait();
-  }, [isFullScreen, player, screenOrientation]);
+  }, [isFullScreen, controller, screenOrientation]);
 
   return { isFullScreen, toggleFullScreen: () => setIsRequested(!isFullScreen) };
 }

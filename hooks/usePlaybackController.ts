@@ -3,14 +3,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 
 import { PlaybackController } from '../services/playbackController';
 import { useIsOnWifi } from '../stores/connectivityStore';
+import { useIsAppActive } from './useIsAppActive';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.5;
 // What is buffered and never watched still costs the user's bundle.
 const FORWARD_BUFFER_SEC = 15;
+
+export function useIsScreenVisible(): boolean {
+  const isAppActive = useIsAppActive();
+  return useIsFocused() && isAppActive;
+}
 
 export function usePlaybackController({ isLooping = false } = {}): PlaybackController {
   const player = useVideoPlayer(null, (newPlayer) => {
@@ -21,25 +26,18 @@ export function usePlaybackController({ isLooping = false } = {}): PlaybackContr
     newPlayer.bufferOptions = { preferredForwardBufferDuration: FORWARD_BUFFER_SEC };
   });
   const controller = useMemo(() => new PlaybackController(player), [player]);
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isOnWifi = useIsOnWifi();
 
   useEffect(() => controller.attachListeners(), [controller]);
 
   useEffect(() => {
-    if (!isFocused) controller.pause();
-  }, [controller, isFocused]);
+    if (!isVisible) controller.pause();
+  }, [controller, isVisible]);
 
   useEffect(() => {
     if (!isOnWifi) controller.stop();
   }, [controller, isOnWifi]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') controller.pause();
-    });
-    return () => subscription.remove();
-  }, [controller]);
 
   return controller;
 }

@@ -1,6 +1,6 @@
 // Drives one expo-video player: loads a clip on the first play, renews a refused URL once, and
 // publishes the playback state as a store, so that a tick re-renders only its subscribers.
-import type { VideoPlayer, VideoPlayerStatus, VideoSource } from 'expo-video';
+import type { VideoPlayer, VideoPlayerStatus, VideoSize, VideoSource } from 'expo-video';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 
@@ -25,6 +25,8 @@ export interface PlaybackState {
   speed: number;
   /** Whether the player has buffered a frame of this clip, which can replace the poster. */
   hasFrame: boolean;
+  /** Undefined until the player has reported the size of the video. */
+  orientation?: 'portrait' | 'landscape';
   /** The error of the URL request. Undefined when the player itself failed. */
   requestError?: unknown;
 }
@@ -64,6 +66,9 @@ export class PlaybackController {
       this.player.addListener('statusChange', ({ status }) => this.handleStatusChange(status)),
       this.player.addListener('playingChange', ({ isPlaying }) => this.handlePlayingChange(isPlaying)),
       this.player.addListener('timeUpdate', ({ currentTime }) => this.handleTimeUpdate(currentTime)),
+      this.player.addListener('videoTrackChange', ({ videoTrack }) =>
+        this.handleSizeChange(videoTrack?.size),
+      ),
       this.player.addListener('playToEnd', () => this.handlePlayToEnd()),
     ];
     return () => {
@@ -213,6 +218,10 @@ export class PlaybackController {
       this.renewalPositionSec = undefined;
     }
     this.store.setState({ positionSec });
+  }
+
+  private handleSizeChange(size: VideoSize | undefined): void {
+    this.store.setState({ orientation: size && (size.height > size.width ? 'portrait' : 'landscape') });
   }
 
   private handlePlayToEnd(): void {

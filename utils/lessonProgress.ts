@@ -37,6 +37,11 @@ export function isLessonLocked(course: CourseDetail, lesson: Lesson): boolean {
   return !course.canPlayAll && !lesson.isPreview;
 }
 
+/** The author and reviewers can still play a blocked lesson. */
+export function canPlayLesson(course: CourseDetail, lesson: Lesson): boolean {
+  return isLessonBlocked(lesson) ? course.canPlayAll && !course.isOwned : !isLessonLocked(course, lesson);
+}
+
 /** Returns the most recently watched incomplete lesson, else the first incomplete one, else the first. */
 export function findContinueLesson(lessons: Lesson[]): Lesson | undefined {
   const playableLessons = lessons.filter((lesson) => !isLessonBlocked(lesson));

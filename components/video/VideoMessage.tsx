@@ -15,7 +15,7 @@ export function VideoMessage({ icon, message, action }: VideoMessageProps) {
   return (
     <View role="alert" className="absolute inset-0 items-center justify-center gap-2 bg-black/80 px-6">
       <Icon name={icon} size={28} color="onMedia" />
-      <Text color="onMedia" className="text-center">
+      <Text color="onMedia" numberOfLines={4} className="text-center">
         {message}
       </Text>
       {action && <Button variant="neutral" size="compact" className="mt-1 min-w-28" {...action} />}

@@ -36,7 +36,7 @@ export function VideoPlayer({ posterUrl, sizeBytes, ...controlProps }: VideoPlay
   return (
     <View className="flex-1 bg-black">
       {isFullScreen && <StatusBar hidden />}
-      <VideoSurface controller={controller} contentFit="contain" posterUrl={posterUrl} />
+      <VideoSurface controller={controller} posterUrl={posterUrl} />
       <View
         className="flex-1"
         style={isFullScreen && { marginLeft: left, marginRight: right, marginTop: top, marginBottom: bottom }}

@@ -26,11 +26,22 @@ const Picture = memo(function Picture({ controller, contentFit }: PictureProps) 
   );
 });
 
-export function VideoSurface({ posterUrl, ...pictureProps }: PictureProps & { posterUrl?: string }) {
-  const hasFrame = useStore(pictureProps.controller.store, (state) => state.hasFrame);
+interface VideoSurfaceProps {
+  controller: PlaybackController;
+  posterUrl?: string;
+  /** Crops an upright video to its frame. A wide video is always shown whole. */
+  fillsPortraitFrame?: boolean;
+}
+
+export function VideoSurface({ controller, posterUrl, fillsPortraitFrame = false }: VideoSurfaceProps) {
+  const hasFrame = useStore(controller.store, (state) => state.hasFrame);
+  const isCropped = useStore(
+    controller.store,
+    (state) => fillsPortraitFrame && state.orientation !== 'landscape',
+  );
   return (
     <>
-      <Picture {...pictureProps} />
+      <Picture controller={controller} contentFit={isCropped ? 'cover' : 'contain'} />
       {!hasFrame && !!posterUrl && <RemoteImage url={posterUrl} className="absolute inset-0" />}
     </>
   );

@@ -8,6 +8,7 @@ import type { CourseDetail } from '../../api/generated';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
+import { TakedownButton } from '../review/TakedownButton';
 
 export function CourseTopBar({ course, isSolid }: { course: CourseDetail; isSolid: boolean }) {
   const { t } = useTranslation(['catalog', 'common']);
@@ -29,6 +30,7 @@ export function CourseTopBar({ course, isSolid }: { course: CourseDetail; isSoli
       <Text variant="section" numberOfLines={1} className="flex-1">
         {isSolid && course.title}
       </Text>
+      {course.isListed && <TakedownButton target={{ subject: 'course', id: course.id }} variant="surface" />}
       {course.isListed && (
         <IconButton
           icon="share-social"

@@ -62,7 +62,6 @@ export function LessonRow({ lesson, canPlayAll, isCurrent, onPress }: LessonRowP
       leading={<Icon size={24} {...STATE_ICONS[state]} />}
       trailing={state === 'free' && <Badge label={t('lesson.free')} tone="success" />}
       isHighlighted={isCurrent}
-      isDisabled={state === 'blocked'}
       onPress={onPress}
     />
   );

@@ -42,6 +42,12 @@ test('a payment that arrives on another screen fills the library', async () => {
   expect(getToastMessage()).toBe(`Payment received. ${COURSE_TITLE} is in My Library.`);
 });
 
+test('a purchase asks for the notification permission', async () => {
+  const { services } = await restartWithPurchase({ status: 'succeeded' });
+
+  await waitFor(() => expect(services.notifications.promptCount).toBe(1));
+});
+
 test('a second payment is announced with its refund', async () => {
   await restartWithPurchase({ status: 'succeeded', refund: { status: 'queued' } });
 

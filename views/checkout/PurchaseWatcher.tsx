@@ -5,6 +5,7 @@ import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Purchase } from '../../api/generated';
+import { useRequestNotificationPermission } from '../../hooks/notifications';
 import { applyPurchaseOutcome, usePurchase } from '../../hooks/usePurchases';
 import { showToast } from '../../stores/toastStore';
 import {
@@ -20,6 +21,7 @@ function WatchedPurchase({ purchaseId, isRestored }: { purchaseId: string; isRes
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
   const navigationContainer = use(NavigationContainerRefContext);
+  const requestNotificationPermission = useRequestNotificationPermission();
   const shouldReopenCheckout = useRef(isRestored);
   const { data: purchase } = usePurchase(purchaseId);
 
@@ -29,6 +31,7 @@ function WatchedPurchase({ purchaseId, isRestored }: { purchaseId: string; isRes
       return;
     }
     playSuccessHaptic();
+    requestNotificationPermission();
     if (navigationContainer?.getCurrentRoute()?.name !== 'Checkout') {
       showToast(t('paymentReceived', { title: paidPurchase.courseTitle }));
     }

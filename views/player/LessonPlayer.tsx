@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { VideoMessage } from '../../components/video/VideoMessage';
 import { VideoPlayer } from '../../components/video/VideoPlayer';
 import { useFullScreen } from '../../hooks/useFullScreen';
-import { isLessonBlocked, isLessonLocked } from '../../utils/lessonProgress';
+import { canPlayLesson, isLessonBlocked } from '../../utils/lessonProgress';
 import { BuyButton } from '../catalog/BuyButton';
 import { CourseOutline } from '../catalog/CourseOutline';
 import { LessonSummary } from './LessonSummary';
@@ -26,14 +26,15 @@ interface LessonPlayerProps {
 export function LessonPlayer({ course, lesson, params, onSelectLesson, onRefresh }: LessonPlayerProps) {
   const { t } = useTranslation(['catalog', 'errors']);
   const controller = useLessonPlayback(course, lesson, params);
-  const { isFullScreen, toggleFullScreen } = useFullScreen(controller.player);
+  const { isFullScreen, toggleFullScreen } = useFullScreen(controller);
 
   function renderVideo() {
-    if (isLessonBlocked(lesson)) {
-      return <VideoMessage icon="ban" message={t('lesson.blocked', { reason: lesson.blockedReason })} />;
-    }
-    if (isLessonLocked(course, lesson)) {
-      return <VideoMessage icon="lock-closed" message={t('errors:codes.not_entitled')} />;
+    if (!canPlayLesson(course, lesson)) {
+      return isLessonBlocked(lesson) ? (
+        <VideoMessage icon="ban" message={t('lesson.blocked', { reason: lesson.blockedReason })} />
+      ) : (
+        <VideoMessage icon="lock-closed" message={t('errors:codes.not_entitled')} />
+      );
     }
     return (
       <VideoPlayer

@@ -13,6 +13,7 @@ import { useIsOffline } from '../../stores/connectivityStore';
 import { findNextLesson, isLessonBlocked, listLessons } from '../../utils/lessonProgress';
 import { AskQuestionButton } from '../catalog/AskQuestionButton';
 import { RatingCard } from '../catalog/RatingCard';
+import { TakedownButton } from '../review/TakedownButton';
 
 interface LessonSummaryProps {
   course: CourseDetail;
@@ -44,11 +45,16 @@ export function LessonSummary({ course, lesson, controller, onSelectLesson }: Le
 
   return (
     <View className="gap-3 px-4 pt-3">
-      <View>
-        <Text variant="metadata">{t('lessonNumber', { lessonNumber, lessonCount: lessons.length })}</Text>
-        <Text variant="heading" role="heading">
-          {lesson.title}
-        </Text>
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <Text variant="metadata">{t('lessonNumber', { lessonNumber, lessonCount: lessons.length })}</Text>
+          <Text variant="heading" role="heading">
+            {lesson.title}
+          </Text>
+        </View>
+        {!isLessonBlocked(lesson) && (
+          <TakedownButton target={{ subject: 'lesson', id: lesson.id, courseId: course.id }} />
+        )}
       </View>
       {course.canPlayAll && (
         <View className="flex-row gap-2">

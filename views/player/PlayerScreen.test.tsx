@@ -1,4 +1,5 @@
 // Watching a lesson: starting, resuming, completing and moving on.
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
@@ -21,6 +22,7 @@ const pressButton = async (name: string | RegExp) => userEvent.press(await findB
 let videoLoads: ReturnType<typeof recordVideoLoads>;
 
 beforeEach(() => {
+  focusManager.setFocused(true);
   videoLoads = recordVideoLoads();
   fakeApi.on(PLAYBACK_ROUTE, ({ params }) => buildPlayback(`${params.id}.m3u8`));
   fakeApi.on(PROGRESS_ROUTE, undefined);
@@ -69,6 +71,15 @@ test('losing Wi-Fi stops the video until a tap', async () => {
 
   expect(player).toMatchObject({ playing: false, source: null });
   expect(await findButton(/Tap to play/)).toBeEnabled();
+});
+
+test('the video pauses when the app goes to the background', async () => {
+  await renderPlayer();
+  const player = await playTo(10);
+
+  await act(() => focusManager.setFocused(false));
+
+  expect(player.playing).toBe(false);
 });
 
 test('playback is disabled while offline', async () => {
@@ -231,8 +242,11 @@ test('leaving the screen sends the position', async () => {
 
 test('an uploaded video plays by its ID', async () => {
   fakeApi.on('GET /videos/video-1/playback', buildPlayback('video-1.m3u8'));
+  const services = createFakeServices();
+  services.network.setConnectionType('cellular');
+  await renderScreen(VideoPreviewScreen, { params: { videoId: 'video-1', title: 'Draft lesson' }, services });
 
-  await renderScreen(VideoPreviewScreen, { params: { videoId: 'video-1', title: 'Draft lesson' } });
+  await pressButton('Tap to play');
 
   expect((await videoLoads.findPlayingPlayer('video-1.m3u8')).currentTime).toBe(0);
 });

@@ -13,7 +13,7 @@ import type { RootScreenProps } from '../../app/routes';
 export function VideoPreviewScreen({ route }: RootScreenProps<'VideoPreview'>) {
   const { videoId, title, sizeBytes, posterUrl } = route.params;
   const controller = usePlaybackController();
-  const { isFullScreen, toggleFullScreen } = useFullScreen(controller.player);
+  const { isFullScreen, toggleFullScreen } = useFullScreen(controller);
   const isOnWifi = useIsOnWifi();
 
   const openVideo = useEffectEvent(() => {

@@ -7,7 +7,7 @@ import { usePlaybackController } from '../../hooks/usePlaybackController';
 import { useProgressRecorder } from '../../hooks/useProgressRecorder';
 import { useIsOffline, useIsOnWifi } from '../../stores/connectivityStore';
 import { getLessonProgress } from '../../stores/progressStore';
-import { getResumePosition, isLessonBlocked, isLessonLocked } from '../../utils/lessonProgress';
+import { canPlayLesson, getResumePosition } from '../../utils/lessonProgress';
 import type { RootScreenProps } from '../../app/routes';
 
 export type PlayerParams = RootScreenProps<'Player'>['route']['params'];
@@ -16,7 +16,7 @@ export function useLessonPlayback(course: CourseDetail, lesson: Lesson, params: 
   const controller = usePlaybackController();
   const isOnWifi = useIsOnWifi();
   const isOffline = useIsOffline();
-  const isPlayable = !isLessonBlocked(lesson) && !isLessonLocked(course, lesson);
+  const isPlayable = canPlayLesson(course, lesson);
   useProgressRecorder(controller, lesson.id, course.isOwned);
 
   const openLesson = useEffectEvent(() => {

@@ -35,7 +35,7 @@ export function ShortCaption({ short }: { short: Short }) {
   const { id: instructorId, name: instructorName } = short.author;
 
   return (
-    <View className="absolute inset-x-0 bottom-0 items-start gap-2 px-4 pb-4 pt-16" style={styles.caption}>
+    <View className="absolute inset-x-0 bottom-0 items-start gap-2 px-4 pb-5 pt-16" style={styles.caption}>
       <Scrim />
       <View className="pointer-events-none gap-2 self-stretch">
         <View className="flex-row items-center gap-2">

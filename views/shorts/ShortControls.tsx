@@ -12,7 +12,9 @@ import { useIsOffline } from '../../stores/connectivityStore';
 export function ShortProgress({ controller }: { controller: PlaybackController }) {
   const fraction = useStore(controller.store, (state) => state.positionSec / Math.max(state.durationSec, 1));
   return (
-    <View className="absolute bottom-0 left-0 h-[3px] bg-on-media" style={{ width: `${fraction * 100}%` }} />
+    <View className="pointer-events-none absolute inset-x-4 bottom-1.5 h-[3px] overflow-hidden rounded-full bg-white/30">
+      <View className="h-full bg-on-media" style={{ width: `${fraction * 100}%` }} />
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import type { Short } from '../../api/generated';
 import { RemoteImage } from '../../components/RemoteImage';
 import { VideoSurface } from '../../components/video/VideoSurface';
 import type { PlaybackController } from '../../services/playbackController';
+import { TakedownButton } from '../review/TakedownButton';
 import { ShortCaption } from './ShortCaption';
 import { ShortControls, ShortProgress } from './ShortControls';
 
@@ -21,12 +22,15 @@ export const ShortPage = memo(function ShortPage({ short, height, controller, is
   return (
     <View aria-hidden={!isActive} className="overflow-hidden bg-black" style={{ height }}>
       {controller ? (
-        <VideoSurface key={short.id} controller={controller} contentFit="cover" posterUrl={posterUrl} />
+        <VideoSurface key={short.id} controller={controller} fillsPortraitFrame posterUrl={posterUrl} />
       ) : (
         <RemoteImage url={posterUrl} className="absolute inset-0" />
       )}
       {controller && isActive && <ShortControls controller={controller} sizeBytes={short.sizeBytes} />}
       <ShortCaption short={short} />
+      <View className="absolute right-2 top-2">
+        <TakedownButton target={{ subject: 'short', id: short.id }} variant="overlay" />
+      </View>
       {controller && isActive && <ShortProgress controller={controller} />}
     </View>
   );

@@ -1,11 +1,10 @@
 // The feed's pool of two players, one for the even pages and one for the odd. One plays the visible short,
 // and on Wi-Fi the other buffers the next.
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { createClip } from '../../api/clips';
 import type { Short } from '../../api/generated';
-import { usePlaybackController } from '../../hooks/usePlaybackController';
+import { useIsScreenVisible, usePlaybackController } from '../../hooks/usePlaybackController';
 import { useRecordShortView } from '../../hooks/useShorts';
 import type { PlaybackController } from '../../services/playbackController';
 import { useIsOnWifi } from '../../stores/connectivityStore';
@@ -14,8 +13,8 @@ const MIN_VIEW_DURATION_SEC = 1;
 
 function usePooledPlayer(short: Short | undefined, isActive: boolean): PlaybackController {
   const controller = usePlaybackController({ isLooping: true });
-  const isFocused = useIsFocused();
-  const canAutoplay = useIsOnWifi() && isFocused;
+  const isVisible = useIsScreenVisible();
+  const canAutoplay = useIsOnWifi() && isVisible;
   const { id, durationSec = 0 } = short ?? {};
 
   useEffect(() => {
