@@ -72,6 +72,7 @@ export function applyPurchaseOutcome({ courseId, status }: Pick<Purchase, 'cours
     void invalidateCourseLists();
   }
   void invalidateCourse(courseId);
+  void queryClient.invalidateQueries({ queryKey: purchaseKeys.history });
 }
 
 export function useCreatePurchase() {

@@ -22,11 +22,10 @@ export const CourseCard = memo(function CourseCard({ course, isFeatured = false 
   const { t } = useTranslation(['catalog', 'common']);
   const navigation = useNavigation();
   const { smallUrl, largeUrl } = course.thumbnail;
-  // A line breaks between the facts, never inside one.
-  const facts = [
+  const facts = joinMetadata(
     t('common:lessonCount', { count: course.lessonCount }),
     t(`common:languages.${course.spokenLanguage}`),
-  ].map((fact) => fact.replaceAll(' ', '\u00a0'));
+  );
 
   return (
     <Card
@@ -41,9 +40,18 @@ export const CourseCard = memo(function CourseCard({ course, isFeatured = false 
         <Text variant={isFeatured ? 'section' : 'label'} weight="bold" numberOfLines={3}>
           {course.title}
         </Text>
-        <Text variant="metadata" numberOfLines={2}>
-          {joinMetadata(course.instructorName, ...facts)}
-        </Text>
+        {isFeatured ? (
+          <Text variant="metadata" numberOfLines={2}>
+            {joinMetadata(course.instructorName, facts)}
+          </Text>
+        ) : (
+          <View>
+            <Text variant="metadata" numberOfLines={1}>
+              {course.instructorName}
+            </Text>
+            <Text variant="metadata">{facts}</Text>
+          </View>
+        )}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <RatingSummary rating={course.rating} />
           {course.isOwned ? (

@@ -1,5 +1,5 @@
 // The sheet that follows a payment from its prompt to its outcome.
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { CourseDetail } from '../../api/generated';
@@ -26,6 +26,8 @@ export function PaymentSheet({ course, purchaseId, onRetry }: PaymentSheetProps)
   const { t } = useTranslation('checkout');
   const { t: tCommon } = useTranslation();
   const navigation = useNavigation();
+  // A notification can open another screen above this one, which the sheet must not cover.
+  const isFocused = useIsFocused();
   const { data: purchase, dataUpdatedAt } = usePurchase(purchaseId);
   const isPaid = purchase?.status === 'succeeded';
   const canRetry = !course.isOwned && (purchase?.status === 'failed' || purchase?.status === 'expired');
@@ -64,7 +66,7 @@ export function PaymentSheet({ course, purchaseId, onRetry }: PaymentSheetProps)
 
   return (
     <BottomSheet
-      isVisible={purchaseId !== undefined || course.isOwned}
+      isVisible={isFocused && (purchaseId !== undefined || course.isOwned)}
       onClose={canRetry ? onRetry : navigation.goBack}
     >
       {renderContent()}

@@ -49,7 +49,7 @@ export function LessonPlayer({ course, lesson, params, onSelectLesson, onRefresh
 
   return (
     <Screen
-      header={!isFullScreen && <ScreenHeader title={course.title} />}
+      header={!isFullScreen && <ScreenHeader title={course.title} subtitle={course.instructor.name} />}
       footer={!isFullScreen && !course.canPlayAll && <BuyButton course={course} />}
       hasTopInset={!isFullScreen}
       hasBottomInset={!isFullScreen}

@@ -5,6 +5,7 @@ import { DeviceEventEmitter } from 'react-native';
 
 import type { CourseDetail } from '../../api/generated';
 import type { RootStackParamList } from '../../app/routes';
+import * as lessonProgressHooks from '../../hooks/useLessonProgress';
 import type { ConnectionType } from '../../services/network';
 import { saveLocalProgress } from '../../stores/progressStore';
 import { buildCourse, buildLesson, buildPlayback, COURSE_ID } from '../../test/builders/catalog';
@@ -131,6 +132,17 @@ test('a completed lesson asks for a rating', async () => {
   await playTo(95);
 
   expect(await screen.findByText('How do you like this course?')).toBeOnTheScreen();
+});
+
+test('a playback tick renders no row of the lesson list', async () => {
+  await renderPlayer();
+  const player = await playTo(1);
+  const rowHook = jest.spyOn(lessonProgressHooks, 'useLessonProgress');
+
+  await act(() => emitPosition(player, 2));
+
+  // The 5 s save renders the row of the current lesson, whose time left has changed.
+  expect(rowHook.mock.calls.filter(([lesson]) => lesson.id !== 'lesson-1')).toEqual([]);
 });
 
 test('returning to a lesson reuses its URL', async () => {

@@ -40,6 +40,15 @@ function hasPlayedFrames(videos: HTMLVideoElement[]): boolean {
   return videos.some((video) => video.videoWidth > 0 && video.played.length > 0);
 }
 
+/** Pauses the video by its own clock, so that the position does not depend on the speed of the test. */
+export async function pauseVideoAfter(page: Page, positionSec: number): Promise<void> {
+  await page.locator('video').evaluate((video: HTMLVideoElement, limitSec) => {
+    video.addEventListener('timeupdate', () => {
+      if (video.currentTime > limitSec) video.pause();
+    });
+  }, positionSec);
+}
+
 /** Collects, from now on, the URLs that video elements request. */
 export function recordVideoRequests(page: Page): string[] {
   const urls: string[] = [];
