@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { RootScreenProps } from '../../app/routes';
 import { Card } from '../../components/Card';
@@ -16,7 +17,6 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useEnqueueUpload } from '../../hooks/useUploads';
 import { shortSchema } from '../../utils/instructorSchemas';
-import { InvalidFormNotice } from './shared/InvalidFormNotice';
 import { PickedVideoCard } from './uploads/PickedVideoCard';
 import { UploadButtons } from './uploads/UploadButtons';
 import { type CheckedVideo, VideoSourceOptions } from './uploads/VideoSourceOptions';
@@ -41,19 +41,8 @@ export function NewShortScreen({ navigation }: RootScreenProps<'NewShort'>) {
     )();
   }
 
-  const footer = video && (
-    <>
-      <InvalidFormNotice control={control} />
-      <ErrorNotice error={queueing.error} />
-      <UploadButtons
-        sizeBytes={video.sizeBytes}
-        isBusy={formState.isSubmitting || queueing.isPending}
-        onUpload={(allowsMobileData) => queueShort(video.uri, allowsMobileData)}
-      />
-    </>
-  );
   return (
-    <FormScreen header={<ScreenHeader title={t('shorts.new')} />} footer={footer}>
+    <FormScreen header={<ScreenHeader title={t('shorts.new')} />}>
       {video ? (
         <>
           <PickedVideoCard video={video} onChange={() => setVideo(undefined)} />
@@ -65,6 +54,15 @@ export function NewShortScreen({ navigation }: RootScreenProps<'NewShort'>) {
             hint={t('shorts.reviewHint')}
           />
           <CategoryField control={control} name="category" label={t('details.category')} />
+          {/* Not a pinned footer: with the mobile data notice it would leave no room above the keyboard. */}
+          <View className="gap-2">
+            <ErrorNotice error={queueing.error} />
+            <UploadButtons
+              sizeBytes={video.sizeBytes}
+              isBusy={formState.isSubmitting || queueing.isPending}
+              onUpload={(allowsMobileData) => queueShort(video.uri, allowsMobileData)}
+            />
+          </View>
         </>
       ) : (
         <>

@@ -16,11 +16,11 @@ const SPARKLINE_HEIGHT = 36;
 function Sparkline({ earnings }: { earnings: Earnings }) {
   const weeks = scaleWeeks(earnings.weeks.slice(-SPARKLINE_WEEK_COUNT));
   return (
-    <View aria-hidden className="flex-row items-end gap-1">
+    <View aria-hidden className="flex-1 flex-row items-end justify-end gap-1 overflow-hidden">
       {weeks.map(({ startDate, fraction }, index) => (
         <View
           key={startDate}
-          className={`w-2 rounded-[3px] ${index === weeks.length - 1 ? 'bg-primary' : 'bg-primary/30'}`}
+          className={`w-2 shrink rounded-[3px] ${index === weeks.length - 1 ? 'bg-primary' : 'bg-primary/30'}`}
           style={{ height: 4 + fraction * SPARKLINE_HEIGHT }}
         />
       ))}
@@ -42,7 +42,7 @@ export function EarningsCard({ earnings, onPress }: { earnings: Earnings; onPres
   return (
     <Card onPress={onPress} className="gap-2.5 p-3.5">
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+        <View className="shrink">
           <Text variant="metadata">{t('earnings.pending')}</Text>
           <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {formatUgx(earnings.pendingUgx)}

@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { LoadingState } from '../../../components/LoadingState';
 import { Notice } from '../../../components/Notice';
-import { Skeleton } from '../../../components/Skeleton';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useIsOffline } from '../../../stores/connectivityStore';
 
@@ -29,9 +29,9 @@ export function SectionPlaceholder({ query }: SectionPlaceholderProps) {
     );
   }
   return (
-    <View className="h-32">
+    <View className="-m-4 h-36">
       <LoadingState>
-        <Skeleton className="h-32 rounded-card" />
+        <ListSkeleton rowCount={1} />
       </LoadingState>
     </View>
   );
