@@ -40,7 +40,8 @@ export function ExpandableQueue<Item extends { id: string; submissionId: string 
 
   // Opening an item closes another, which would otherwise leave the start of this one off screen.
   useEffect(() => {
-    if (selectedIndex >= 0) void listRef.current?.scrollToIndex({ index: selectedIndex, viewOffset: -SCROLL_MARGIN });
+    if (selectedIndex >= 0)
+      void listRef.current?.scrollToIndex({ index: selectedIndex, viewOffset: -SCROLL_MARGIN });
   }, [selectedId, selectedIndex]);
 
   function renderItem({ item }: { item: Item }) {
