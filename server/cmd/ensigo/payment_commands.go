@@ -18,8 +18,14 @@ import (
 func listPaymentCommands() []command {
 	return []command{
 		{name: "audit-ledger", summary: "Check the ledger's invariants", run: withProcess(auditLedger)},
-		{name: "list-payments", parameters: []string{"unresolved"}, summary: "List the payments with no final result", run: withProcess(listPayments)},
-		{name: "list-payments", parameters: []string{"phone|reference", "VALUE"}, summary: "Find payments", run: withProcess(listPayments)},
+		{
+			name: "list-payments", parameters: []string{"unresolved"},
+			summary: "List the payments with no final result", run: withProcess(listPayments),
+		},
+		{
+			name: "list-payments", parameters: []string{"phone|reference", "VALUE"},
+			summary: "Find payments", run: withProcess(listPayments),
+		},
 		{
 			name: "recheck-payment", parameters: []string{"REFERENCE", "OPERATOR"},
 			summary: "Query the provider now", run: withProcess(recheckPayment),
@@ -83,7 +89,9 @@ func resolvePayment(ctx context.Context, process *app.Process, arguments []strin
 	if err != nil {
 		return err
 	}
-	resolution := ledger.Resolution{Reference: reference, Outcome: payment.Status(arguments[1]), Operator: arguments[2], Note: arguments[3]}
+	resolution := ledger.Resolution{
+		Reference: reference, Outcome: payment.Status(arguments[1]), Operator: arguments[2], Note: arguments[3],
+	}
 	entry, err := process.NewLedger().ResolvePayment(ctx, resolution)
 	if err != nil {
 		return err

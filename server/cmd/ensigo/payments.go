@@ -21,10 +21,14 @@ func newPaymentGateways(common config.Config, clock clockwork.Clock) (app.Paymen
 		BaseURL:           settings.MTNBaseURL,
 		TargetEnvironment: settings.MTNTargetEnvironment,
 		Collection: mtn.Credentials{
-			UserID: settings.MTNCollectionUserID, APIKey: settings.MTNCollectionAPIKey, SubscriptionKey: settings.MTNCollectionSubscriptionKey,
+			UserID:          settings.MTNCollectionUserID,
+			APIKey:          settings.MTNCollectionAPIKey,
+			SubscriptionKey: settings.MTNCollectionSubscriptionKey,
 		},
 		Disbursement: mtn.Credentials{
-			UserID: settings.MTNDisbursementUserID, APIKey: settings.MTNDisbursementAPIKey, SubscriptionKey: settings.MTNDisbursementSubscriptionKey,
+			UserID:          settings.MTNDisbursementUserID,
+			APIKey:          settings.MTNDisbursementAPIKey,
+			SubscriptionKey: settings.MTNDisbursementSubscriptionKey,
 		},
 		PublicURL:      common.PublicURL,
 		CallbackSecret: common.URLSigningSecret,

@@ -20,7 +20,8 @@ func (s *Server) NewPurchaseRequest(courseID uuid.UUID, payerPhone string) contr
 	offer, err := course.GetOffer(s.DB, courseID)
 	require.NoError(s.T, err)
 	return contract.PurchaseRequest{
-		IdempotencyKey: uuid.NewString(), CourseID: courseID, Network: contract.NetworkMTN, PayerPhone: payerPhone, AmountUgx: offer.PriceUgx,
+		IdempotencyKey: uuid.NewString(), CourseID: courseID,
+		Network: contract.NetworkMTN, PayerPhone: payerPhone, AmountUgx: offer.PriceUgx,
 	}
 }
 

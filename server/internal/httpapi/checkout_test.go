@@ -12,7 +12,7 @@ import (
 	"ensigo/server/internal/contract"
 )
 
-// checkoutFixture is a learner in front of a published course of UGX 20,000.
+// checkoutFixture has a learner and a published course of UGX 20,000.
 type checkoutFixture struct {
 	*apitest.Server
 	instructor, buyer apitest.User
@@ -126,7 +126,9 @@ func TestConcurrentUsersSendOnePayerAtMostFivePrompts(t *testing.T) {
 		learners = append(learners, f.CreateLearner())
 	}
 
-	actual := apitest.CountOutcomes(len(learners), func(index int) apitest.Response { return learners[index].Post("/purchases", f.request) })
+	actual := apitest.CountOutcomes(len(learners), func(index int) apitest.Response {
+		return learners[index].Post("/purchases", f.request)
+	})
 
 	require.Equal(t, map[contract.ErrorCode]int{"": 5, contract.ErrorCodePromptLimitReached: 2}, actual)
 }

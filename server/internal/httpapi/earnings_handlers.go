@@ -30,16 +30,22 @@ func (s *Server) GetEarnings(ctx context.Context, _ contract.GetEarningsRequestO
 	}, nil
 }
 
-func (s *Server) ListCourseSales(ctx context.Context, request contract.ListCourseSalesRequestObject) (contract.ListCourseSalesResponseObject, error) {
-	page, err := s.services.Payout.ListCourseSales(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListCourseSales(
+	ctx context.Context, request contract.ListCourseSalesRequestObject,
+) (contract.ListCourseSalesResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Payout.ListCourseSales(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
 	return contract.ListCourseSales200JSONResponse{Items: mapSlice(page.Items, toCourseSales), NextCursor: page.NextCursor}, nil
 }
 
-func (s *Server) ListPayouts(ctx context.Context, request contract.ListPayoutsRequestObject) (contract.ListPayoutsResponseObject, error) {
-	page, err := s.services.Payout.ListPayouts(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListPayouts(
+	ctx context.Context, request contract.ListPayoutsRequestObject,
+) (contract.ListPayoutsResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Payout.ListPayouts(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}

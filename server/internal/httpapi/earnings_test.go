@@ -55,7 +55,9 @@ func TestCourseSalesArePagedByGross(t *testing.T) {
 	first := apitest.Decode[contract.CourseSalesPage](f.instructor.Get("/instructor/sales?limit=1"), http.StatusOK)
 	second := apitest.Decode[contract.CourseSalesPage](f.instructor.Get("/instructor/sales?cursor="+*first.NextCursor), http.StatusOK)
 
-	expected := contract.CourseSales{CourseID: f.course.ID, CourseTitle: apitest.CourseTitle, SaleCount: 2, GrossUgx: 40_000, ShareUgx: 30_000}
+	expected := contract.CourseSales{
+		CourseID: f.course.ID, CourseTitle: apitest.CourseTitle, SaleCount: 2, GrossUgx: 40_000, ShareUgx: 30_000,
+	}
 	require.Equal(t, []contract.CourseSales{expected}, first.Items)
 	require.Len(t, second.Items, 1)
 	require.Equal(t, otherCourse.ID, second.Items[0].CourseID)

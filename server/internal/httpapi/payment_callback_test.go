@@ -23,7 +23,9 @@ import (
 func (f checkoutFixture) startDebitEvent(amountUgx int64) payment.CallbackEvent {
 	var started purchase.Purchase
 	require.NoError(f.T, f.DB.Take(&started, "id = ?", f.sendCheckout().ID).Error)
-	return payment.CallbackEvent{Reference: started.Reference, Result: &payment.Result{Status: payment.StatusSucceeded, AmountUgx: &amountUgx}}
+	return payment.CallbackEvent{
+		Reference: started.Reference, Result: &payment.Result{Status: payment.StatusSucceeded, AmountUgx: &amountUgx},
+	}
 }
 
 func (f checkoutFixture) sendSignedCallback(event payment.CallbackEvent) error {
@@ -42,8 +44,9 @@ func (f checkoutFixture) useRealAdapters() (*mtntest.Server, *airteltest.Server)
 
 func TestUnsignedCallbackIsRefused(t *testing.T) {
 	f := newCheckoutFixture(t)
+	event := f.startDebitEvent(20_000)
 
-	f.NewAnonymousClient().Post("/callbacks/mtn", f.startDebitEvent(20_000)).RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
+	f.NewAnonymousClient().Post("/callbacks/mtn", event).RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
 
 	require.False(t, f.isCourseInLibrary())
 }

@@ -12,7 +12,9 @@ import (
 	"ensigo/server/internal/purchase"
 )
 
-func (s *Server) CreatePurchase(ctx context.Context, request contract.CreatePurchaseRequestObject) (contract.CreatePurchaseResponseObject, error) {
+func (s *Server) CreatePurchase(
+	ctx context.Context, request contract.CreatePurchaseRequestObject,
+) (contract.CreatePurchaseResponseObject, error) {
 	body := request.Body
 	receipt, err := s.services.Purchase.CreatePurchase(ctx, getActor(ctx), purchase.Request{
 		IdempotencyKey: body.IdempotencyKey,
@@ -27,7 +29,9 @@ func (s *Server) CreatePurchase(ctx context.Context, request contract.CreatePurc
 	return contract.CreatePurchase201JSONResponse(toPurchase(receipt)), nil
 }
 
-func (s *Server) GetPurchase(ctx context.Context, request contract.GetPurchaseRequestObject) (contract.GetPurchaseResponseObject, error) {
+func (s *Server) GetPurchase(
+	ctx context.Context, request contract.GetPurchaseRequestObject,
+) (contract.GetPurchaseResponseObject, error) {
 	receipt, err := s.services.Purchase.GetReceipt(ctx, getActor(ctx), request.ID)
 	if err != nil {
 		return nil, err
@@ -35,8 +39,11 @@ func (s *Server) GetPurchase(ctx context.Context, request contract.GetPurchaseRe
 	return contract.GetPurchase200JSONResponse(toPurchase(receipt)), nil
 }
 
-func (s *Server) ListPurchases(ctx context.Context, request contract.ListPurchasesRequestObject) (contract.ListPurchasesResponseObject, error) {
-	page, err := s.services.Purchase.ListReceipts(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListPurchases(
+	ctx context.Context, request contract.ListPurchasesRequestObject,
+) (contract.ListPurchasesResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Purchase.ListReceipts(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}

@@ -94,15 +94,30 @@ func TestDebitWithALostCallbackIsFoundByReconciliation(t *testing.T) {
 	require.True(t, f.isCourseInLibrary())
 }
 
-func TestLatePaymentAfterAPaidRetryIsRefundedToItsPayer(t *testing.T) {
-	f := newCheckoutFixture(t)
+// payTwice returns an expired purchase that latePayer pays after its retry has succeeded.
+func (f checkoutFixture) payTwice() contract.Purchase {
 	late := f.StartPurchase(f.buyer, f.course.ID, latePayer)
 	f.Clock.Advance(purchase.ApprovalTimeout)
 	f.BuyCourse(f.buyer, f.course.ID)
-
+	f.RunDueTasks()
 	f.Clock.Advance(time.Minute)
 	f.DeliverCallbacks()
-	require.Contains(t, f.listNotificationKinds(f.buyer), notification.KindRefund)
+	return late
+}
+
+func TestBuyerWithNoPushTokenIsToldOfARefundBySms(t *testing.T) {
+	f := newCheckoutFixture(t)
+	f.payTwice()
+
+	f.RunDueTasks()
+
+	require.Contains(t, f.StandIns.Sms.ListMessages(f.buyer.Phone)[0].Text, "sending UGX 20,000 back")
+}
+
+func TestLatePaymentAfterAPaidRetryIsRefundedToItsPayer(t *testing.T) {
+	f := newCheckoutFixture(t)
+	late := f.payTwice()
+
 	f.RunDueTasks()
 
 	require.Equal(t, contract.TransferStatusSent, f.buyer.GetPurchase(late.ID).Refund.Status)

@@ -1,4 +1,4 @@
-// The email that tells staff of payments that need them.
+// The email that sends new payment alerts to staff.
 
 package ledger
 
@@ -51,7 +51,8 @@ func (s *Service) SendAlerts(ctx context.Context) error {
 		if err != nil {
 			return err
 		}
-		if err := s.Notification.SendStaffMail(ctx, fmt.Sprintf("Payments that need attention: %d", len(alerts)), body); err != nil {
+		subject := fmt.Sprintf("Payments that need attention: %d", len(alerts))
+		if err := s.Notification.SendStaffMail(ctx, subject, body); err != nil {
 			return err
 		}
 		return tx.Model(&alerts).Update("emailed_at", now).Error

@@ -14,17 +14,21 @@ func TestAuditNamesEachKindOfViolation(t *testing.T) {
 	for expectedInvariant, corruptionSQL := range map[string]string{
 		"exactly one sale or one refund": "UPDATE transfers SET status = 'failed', settled_at = created_at WHERE kind = 'refund'",
 		"at most one earning per course": `
-			INSERT INTO earnings SELECT gen_random_uuid(), instructor_id, course_id, transfers.purchase_id, gross_ugx, share_ugx, NULL, now()
+			INSERT INTO earnings
+			SELECT gen_random_uuid(), instructor_id, course_id, transfers.purchase_id, gross_ugx, share_ugx, NULL, now()
 			FROM earnings, transfers WHERE kind = 'refund'`,
-		"an entitlement comes from a sale":       "UPDATE entitlements SET purchase_id = (SELECT purchase_id FROM transfers WHERE kind = 'refund')",
-		"a sale has an entitlement":              "DELETE FROM entitlements",
-		"an earning has the amount":              "UPDATE earnings SET gross_ugx = 20001",
-		"a refund has the amount":                "UPDATE transfers SET amount_ugx = 1 WHERE kind = 'refund'",
-		"is the sum of its instructor's earning": "UPDATE transfers SET status = 'failed', settled_at = created_at WHERE kind = 'payout'",
-		"share equals paid plus queued":          "UPDATE earnings SET payout_id = NULL",
-		"a reference belongs to one payment":     "UPDATE transfers SET reference = (SELECT reference FROM purchases LIMIT 1) WHERE kind = 'payout'",
-		"a queued transfer has a next check":     "UPDATE transfers SET next_check_at = NULL",
-		"deleted user has no phone number":       "UPDATE users SET phone = NULL, deleted_at = now()",
+		"an entitlement comes from a sale": `
+			UPDATE entitlements SET purchase_id = (SELECT purchase_id FROM transfers WHERE kind = 'refund')`,
+		"a sale has an entitlement": "DELETE FROM entitlements",
+		"an earning has the amount": "UPDATE earnings SET gross_ugx = 20001",
+		"a refund has the amount":   "UPDATE transfers SET amount_ugx = 1 WHERE kind = 'refund'",
+		"is the sum of its instructor's earning": `
+			UPDATE transfers SET status = 'failed', settled_at = created_at WHERE kind = 'payout'`,
+		"share equals paid plus queued": "UPDATE earnings SET payout_id = NULL",
+		"a reference belongs to one payment": `
+			UPDATE transfers SET reference = (SELECT reference FROM purchases LIMIT 1) WHERE kind = 'payout'`,
+		"a queued transfer has a next check": "UPDATE transfers SET next_check_at = NULL",
+		"deleted user has no phone number":   "UPDATE users SET phone = NULL, deleted_at = now()",
 	} {
 		t.Run(expectedInvariant, func(t *testing.T) {
 			f := newFixture(t)

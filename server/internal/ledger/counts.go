@@ -1,4 +1,4 @@
-// The counts behind the payment metrics.
+// The counts for the payment metrics.
 
 package ledger
 

@@ -33,7 +33,8 @@ var invariants = []struct {
 		SELECT purchases.reference FROM earnings
 		JOIN purchases ON purchases.id = earnings.purchase_id
 		JOIN courses ON courses.id = purchases.course_id
-		WHERE (earnings.gross_ugx, earnings.course_id, earnings.instructor_id) <> (purchases.amount_ugx, courses.id, courses.instructor_id)`},
+		WHERE (earnings.gross_ugx, earnings.course_id, earnings.instructor_id)
+		   <> (purchases.amount_ugx, courses.id, courses.instructor_id)`},
 
 	{"a refund has the amount and user of its purchase", `
 		SELECT transfers.reference FROM transfers JOIN purchases ON purchases.id = transfers.purchase_id

@@ -29,7 +29,8 @@ func TestPaymentIsFoundByItsWholeOrShortReference(t *testing.T) {
 	expected := f.SellCourse(f.instructor, 5_000).Reference
 	f.SellCourse(f.instructor, 5_000)
 
-	for _, text := range []string{expected.String(), payment.FormatReference(expected), strings.ToLower(payment.FormatReference(expected))} {
+	shortForm := payment.FormatReference(expected)
+	for _, text := range []string{expected.String(), shortForm, strings.ToLower(shortForm)} {
 		actual := f.listPayments(t, ledger.Filter{Reference: text})
 		require.Len(t, actual, 1)
 		require.Equal(t, expected, actual[0].Reference)

@@ -47,12 +47,17 @@ func (s *Service) ResolvePayment(ctx context.Context, resolution Resolution) (Pa
 	if err != nil {
 		return Payment{}, err
 	}
-	if err := s.checkProviderAgrees(ctx, entry, resolution.Outcome); err != nil {
+	if err := s.checkProviderStatus(ctx, entry, resolution.Outcome); err != nil {
 		return Payment{}, err
 	}
 
 	err = db.Transaction(func(tx *gorm.DB) error {
-		action := Action{Reference: entry.Reference, Operator: resolution.Operator, Action: "resolve_" + string(resolution.Outcome), Note: resolution.Note}
+		action := Action{
+			Reference: entry.Reference,
+			Operator:  resolution.Operator,
+			Action:    "resolve_" + string(resolution.Outcome),
+			Note:      resolution.Note,
+		}
 		if err := recordAction(tx, action); err != nil {
 			return err
 		}
@@ -64,9 +69,9 @@ func (s *Service) ResolvePayment(ctx context.Context, resolution Resolution) (Pa
 	return getPayment(db, entry.Reference)
 }
 
-// checkProviderAgrees passes unless the provider gives a usable final answer with the other outcome.
-// A query that fails is no objection, since that is a reason for a manual resolution.
-func (s *Service) checkProviderAgrees(ctx context.Context, entry Payment, outcome payment.Status) error {
+// checkProviderStatus returns ErrOppositeOutcome if the provider's final status differs from outcome.
+// It ignores a failed query and an amount mismatch, since both are reasons for a manual resolution.
+func (s *Service) checkProviderStatus(ctx context.Context, entry Payment, outcome payment.Status) error {
 	getStatus := s.Payout.Gateway.GetPayoutStatus
 	if entry.Kind == kindPurchase {
 		getStatus = s.Purchase.Gateway.GetChargeStatus

@@ -13,7 +13,9 @@ import (
 )
 
 func (f fixture) resolvePayment(t *testing.T, reference uuid.UUID, outcome payment.Status) error {
-	_, err := f.Ledger.ResolvePayment(t.Context(), ledger.Resolution{Reference: reference, Outcome: outcome, Operator: "grace", Note: "Statement line 7"})
+	_, err := f.Ledger.ResolvePayment(t.Context(), ledger.Resolution{
+		Reference: reference, Outcome: outcome, Operator: "grace", Note: "Statement line 7",
+	})
 	return err
 }
 
@@ -102,8 +104,9 @@ func TestResolutionOfATransferInFlightIsRefused(t *testing.T) {
 
 func TestResolutionOfAFinalPaymentIsRefused(t *testing.T) {
 	f := newFixture(t)
+	reference := f.SellCourse(f.instructor, 5_000).Reference
 
-	require.ErrorIs(t, f.resolvePayment(t, f.SellCourse(f.instructor, 5_000).Reference, payment.StatusSucceeded), ledger.ErrAlreadyResolved)
+	require.ErrorIs(t, f.resolvePayment(t, reference, payment.StatusSucceeded), ledger.ErrAlreadyResolved)
 }
 
 func TestIncompleteResolutionIsRefused(t *testing.T) {

@@ -32,8 +32,8 @@ func (m *machine) checkInvariants(t *rapid.T) {
 	sentReferences := listSucceeded(m.Provider.ListPayouts())
 	for _, transfer := range m.ListTransfers() {
 		isSent := slices.Contains(sentReferences, transfer.Reference)
-		require.False(t, transfer.Status == payout.StatusSent && !isSent, "transfer %s is sent, but no money moved", transfer.Reference)
-		require.False(t, transfer.Status == payout.StatusFailed && isSent, "transfer %s is failed, but its money moved", transfer.Reference)
+		require.False(t, transfer.Status == payout.StatusSent && !isSent, "%s is sent, but no money moved", transfer.Reference)
+		require.False(t, transfer.Status == payout.StatusFailed && isSent, "%s is failed, but its money moved", transfer.Reference)
 	}
 }
 
@@ -68,7 +68,8 @@ func (m *machine) checkReconciledState(t *rapid.T) {
 }
 
 func (m *machine) listSucceededPurchases(t *rapid.T) (references []uuid.UUID) {
-	require.NoError(t, m.DB.Model(&purchase.Purchase{}).Where("status = ?", purchase.StatusSucceeded).Pluck("reference", &references).Error)
+	err := m.DB.Model(&purchase.Purchase{}).Where("status = ?", purchase.StatusSucceeded).Pluck("reference", &references).Error
+	require.NoError(t, err)
 	return references
 }
 

@@ -40,7 +40,7 @@ func TestEachNetworkHasItsOwnQueryLimit(t *testing.T) {
 	require.NoError(t, err)
 }
 
-func TestQueryLimitDoesNotHoldBackACharge(t *testing.T) {
+func TestQueryLimitDoesNotApplyToACharge(t *testing.T) {
 	first, _ := newWorkerGateways(t)
 
 	_, err := first.CreateCharge(t.Context(), payment.Order{Network: payment.NetworkMTN, Reference: uuid.New()})

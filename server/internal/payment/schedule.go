@@ -29,7 +29,8 @@ const (
 func ClaimCheck(db *gorm.DB, row any, id uuid.UUID, now time.Time) (isClaimed bool, err error) {
 	nextCheckAt := gorm.Expr("least(greatest(?::timestamptz + (?::timestamptz - created_at) / 4, ?), ?)",
 		now, now, now.Add(MinCheckDelay), now.Add(maxCheckDelay))
-	result := db.Model(row).Clauses(clause.Returning{}).Where("id = ? AND next_check_at <= ?", id, now).Update("next_check_at", nextCheckAt)
+	result := db.Model(row).Clauses(clause.Returning{}).Where("id = ? AND next_check_at <= ?", id, now).
+		Update("next_check_at", nextCheckAt)
 	if result.Error != nil {
 		return false, fmt.Errorf("claim check of payment %s: %w", id, result.Error)
 	}

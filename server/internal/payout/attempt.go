@@ -10,8 +10,11 @@ import (
 	"gorm.io/gorm"
 )
 
-// ResendDelay is the time that a provider gets to register an attempt before "not found" is believed.
+// ResendDelay is the time from an attempt until a "not found" status permits the next one.
 const ResendDelay = 2 * time.Minute
+
+// attemptTimeout ends a call well within ResendDelay, after which staff may resolve the transfer as failed.
+const attemptTimeout = ResendDelay / 2
 
 type attempt struct {
 	ID         uuid.UUID

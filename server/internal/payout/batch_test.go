@@ -25,7 +25,7 @@ func newFixture(t *testing.T) fixture {
 	return fixture{f, f.CreateInstructor()}
 }
 
-// completeTransfers lets the provider finish, and runs the checks that learn of it.
+// completeTransfers lets the provider finish, and runs the status queries that apply the outcome.
 func (f fixture) completeTransfers(failure payment.Failure) {
 	f.Provider.CompleteAll(failure)
 	f.RunTasks(30 * time.Minute)

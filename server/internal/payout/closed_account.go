@@ -16,7 +16,12 @@ import (
 // CloseAccount erases the numbers of the user's final transfers, and keeps an instructor's payout
 // number for as long as money may be owed. Call it before the instructor application is deleted.
 func CloseAccount(tx *gorm.DB, userID uuid.UUID) error {
-	err := tx.Model(&Transfer{}).Where("user_id = ? AND settled_at IS NOT NULL", userID).Update("momo_number", nil).Error
+	// The lock waits for checkouts in progress, whose purchases eraseUnneededNumber must see.
+	err := tx.Exec("SELECT FROM courses WHERE instructor_id = ? ORDER BY id FOR NO KEY UPDATE", userID).Error
+	if err != nil {
+		return fmt.Errorf("lock courses: %w", err)
+	}
+	err = tx.Model(&Transfer{}).Where("user_id = ? AND settled_at IS NOT NULL", userID).Update("momo_number", nil).Error
 	if err != nil {
 		return fmt.Errorf("erase transfer numbers: %w", err)
 	}

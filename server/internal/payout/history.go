@@ -27,7 +27,9 @@ type courseSalesKey struct {
 }
 
 // ListCourseSales returns the caller's courses that have a sale, highest gross first.
-func (s *Service) ListCourseSales(ctx context.Context, actor account.Actor, request pagination.Request) (pagination.Page[CourseSales], error) {
+func (s *Service) ListCourseSales(
+	ctx context.Context, actor account.Actor, request pagination.Request,
+) (pagination.Page[CourseSales], error) {
 	key, hasCursor, err := pagination.DecodeCursor[courseSalesKey](request)
 	if err != nil {
 		return pagination.Page[CourseSales]{}, err
@@ -44,7 +46,8 @@ func (s *Service) ListCourseSales(ctx context.Context, actor account.Actor, requ
 	}
 
 	var rows []CourseSales
-	if err := query.Order("totals.gross_ugx DESC, totals.course_id DESC").Limit(request.GetQueryLimit()).Scan(&rows).Error; err != nil {
+	err = query.Order("totals.gross_ugx DESC, totals.course_id DESC").Limit(request.GetQueryLimit()).Scan(&rows).Error
+	if err != nil {
 		return pagination.Page[CourseSales]{}, fmt.Errorf("list course sales: %w", err)
 	}
 	return pagination.NewPage(rows, request, func(row CourseSales) courseSalesKey {
@@ -53,7 +56,9 @@ func (s *Service) ListCourseSales(ctx context.Context, actor account.Actor, requ
 }
 
 // ListPayouts returns the caller's payouts, newest first. Refunds are not included.
-func (s *Service) ListPayouts(ctx context.Context, actor account.Actor, request pagination.Request) (pagination.Page[Transfer], error) {
+func (s *Service) ListPayouts(
+	ctx context.Context, actor account.Actor, request pagination.Request,
+) (pagination.Page[Transfer], error) {
 	query := s.DB.WithContext(ctx).Model(&Transfer{}).Where("user_id = ? AND kind = ?", actor.UserID, KindPayout)
 	order := pagination.TimeOrder{TimeColumn: "created_at", IDColumn: "id", Descending: true}
 	return pagination.FindByTime(query, request, order, func(payout Transfer) pagination.TimeKey {

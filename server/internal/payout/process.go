@@ -26,13 +26,14 @@ func (s *Service) ProcessTransfer(ctx context.Context, id uuid.UUID) error {
 }
 
 // CheckTransfer queries a transfer that may have reached the provider, and sends one that has not.
+// While transfers are paused it always queries, because a restored database may lack an attempt.
 func (s *Service) CheckTransfer(ctx context.Context, transfer Transfer) error {
 	db := s.DB.WithContext(ctx)
 	attemptCount, err := countSentAttempts(db, transfer.ID)
 	if err != nil {
 		return err
 	}
-	if attemptCount == 0 {
+	if attemptCount == 0 && !s.IsPaused {
 		return s.sendTransfer(ctx, transfer)
 	}
 
@@ -51,13 +52,15 @@ func (s *Service) sendTransfer(ctx context.Context, transfer Transfer) error {
 		return nil
 	}
 	db := s.DB.WithContext(ctx)
+	attemptContext, cancel := context.WithTimeout(ctx, attemptTimeout)
+	defer cancel()
 	attemptID := uuid.New()
 	isRecorded, err := recordAttempt(db, transfer.ID, attemptID)
 	if err != nil || !isRecorded {
 		return err
 	}
 
-	result, err := s.Gateway.CreatePayout(ctx, payment.Order{
+	result, err := s.Gateway.CreatePayout(attemptContext, payment.Order{
 		Network:   transfer.Network,
 		Phone:     *transfer.MomoNumber,
 		AmountUgx: transfer.AmountUgx,

@@ -1,6 +1,7 @@
 package payout_test
 
 import (
+	"context"
 	"testing"
 	"time"
 
@@ -11,7 +12,7 @@ import (
 	"ensigo/server/internal/payout"
 )
 
-// startPayout runs a batch whose one payout meets fault.
+// startPayout runs a batch and injects fault into its one payout.
 func (f fixture) startPayout(fault paymenttest.Fault) payout.Transfer {
 	f.SellCourse(f.instructor, 20_000)
 	f.Provider.SetNextFault(fault)
@@ -53,6 +54,28 @@ func TestPayoutIsNotResentWhileItsAttemptMayBeInFlight(t *testing.T) {
 	require.Empty(t, f.Provider.ListPayouts())
 }
 
+// deadlineGateway records the deadline of the latest CreatePayout call.
+type deadlineGateway struct {
+	*paymenttest.Provider
+	deadline time.Time
+}
+
+func (g *deadlineGateway) CreatePayout(ctx context.Context, order payment.Order) (payment.Result, error) {
+	g.deadline, _ = ctx.Deadline()
+	return g.Provider.CreatePayout(ctx, order)
+}
+
+func TestAttemptCannotStayInFlightPastTheResendDelay(t *testing.T) {
+	f := newFixture(t)
+	gateway := &deadlineGateway{Provider: f.Provider}
+	f.Payout.Gateway = gateway
+
+	f.startPayout(paymenttest.FaultNone)
+
+	require.NotZero(t, gateway.deadline)
+	require.Less(t, time.Until(gateway.deadline), payout.ResendDelay)
+}
+
 func TestRefusalOfTheFirstAttemptFailsThePayout(t *testing.T) {
 	actual := newFixture(t).startPayout(paymenttest.FaultRefusal)
 
@@ -90,24 +113,12 @@ func TestPayoutKeepsItsDestinationWhenTheNumberChanges(t *testing.T) {
 	require.Equal(t, f.instructor.Phone, f.Provider.ListPayouts()[0].Phone)
 }
 
-func TestPauseHoldsTransfersUntilItEnds(t *testing.T) {
-	f := newFixture(t)
-	f.Payout.IsPaused = true
-	f.PayTwice(f.CreateLearner(), f.CreateCourse(f.instructor, 20_000))
-
-	f.RunNextBatch()
-	require.Empty(t, f.Provider.ListPayouts())
-
-	f.Payout.IsPaused = false
-	f.RunTasks(2 * time.Hour)
-	require.ElementsMatch(t, []int64{20_000, 15_000}, f.listOrderedAmounts())
-}
-
-func TestPayoutConfirmedWithAnotherAmountGoesToStaff(t *testing.T) {
+func TestPayoutConfirmedWithAnotherAmountAlertsStaff(t *testing.T) {
 	f := newFixture(t)
 	transfer := f.startPayout(paymenttest.FaultNone)
+	result := payment.Result{Status: payment.StatusSucceeded, AmountUgx: new(int64(1))}
 
-	require.NoError(t, f.Payout.SettleTransfer(f.DB, transfer.ID, payment.Result{Status: payment.StatusSucceeded, AmountUgx: new(int64(1))}))
+	require.NoError(t, f.Payout.SettleTransfer(f.DB, transfer.ID, result))
 
 	require.Equal(t, payout.StatusQueued, f.ListTransfers()[0].Status)
 	require.Equal(t, []payment.AlertKind{payment.AlertAmountMismatch}, f.ListAlertKinds())

@@ -26,7 +26,9 @@ func (s *Service) SettleTransfer(tx *gorm.DB, id uuid.UUID, result payment.Resul
 		return payment.RecordAlert(tx, transfer.Reference, payment.AlertAmountMismatch)
 	}
 
-	changes := map[string]any{"status": StatusSent, "provider_ref": result.GetProviderRef(), "settled_at": tx.NowFunc(), "next_check_at": nil}
+	changes := map[string]any{
+		"status": StatusSent, "provider_ref": result.GetProviderRef(), "settled_at": tx.NowFunc(), "next_check_at": nil,
+	}
 	if result.Status == payment.StatusFailed {
 		changes["status"], changes["failure"] = StatusFailed, result.Failure
 	}
@@ -87,7 +89,7 @@ func (s *Service) releasePayout(tx *gorm.DB, failed Transfer, failure payment.Fa
 	return notification.Schedule(tx, failed.UserID, notification.NewPayoutFailed(failed.AmountUgx))
 }
 
-// completePayout tells the instructor, and queues what the cap left over.
+// completePayout tells the instructor, and queues the earnings that exceeded the cap.
 func (s *Service) completePayout(tx *gorm.DB, sent Transfer, isUserDeleted bool) error {
 	if isUserDeleted {
 		return s.settleClosedAccount(tx, sent.UserID)

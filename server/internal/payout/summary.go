@@ -58,7 +58,8 @@ func (s *Service) listWeeklyEarnings(ctx context.Context, actor account.Actor, n
 	var rows []WeeklyEarning
 	err := s.DB.WithContext(ctx).Model(&Earning{}).
 		Select("date_bin('7 days', created_at, ?) AS start_date, sum(share_ugx) AS share_ugx", firstWeekStart).
-		Where("instructor_id = ? AND created_at >= ? AND created_at < ?", actor.UserID, firstWeekStart, firstWeekStart.Add(summaryWeekCount*week)).
+		Where("instructor_id = ?", actor.UserID).
+		Where("created_at >= ? AND created_at < ?", firstWeekStart, firstWeekStart.Add(summaryWeekCount*week)).
 		Group("start_date").Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("sum weekly earnings: %w", err)

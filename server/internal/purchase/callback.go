@@ -28,7 +28,8 @@ func (s *Service) HandleCallback(ctx context.Context, callback payment.Callback)
 	defer cancel()
 
 	var purchase Purchase
-	err = s.DB.WithContext(ctx).Take(&purchase, "reference = ? AND network = ? AND status <> ?", event.Reference, callback.Network, StatusSucceeded).Error
+	err = s.DB.WithContext(ctx).
+		Take(&purchase, "reference = ? AND network = ? AND status <> ?", event.Reference, callback.Network, StatusSucceeded).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
 	}

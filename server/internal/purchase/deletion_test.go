@@ -48,7 +48,7 @@ func TestPurchaseThatSucceedsAfterDeletionIsRefunded(t *testing.T) {
 	require.Zero(t, f.GetTotals(f.instructor))
 }
 
-func TestRefundWhoseNumberWasErasedGoesToStaff(t *testing.T) {
+func TestRefundWhoseNumberWasErasedAlertsStaff(t *testing.T) {
 	f := newFixture(t)
 	started := f.StartPurchase(f.buyer, f.course)
 	require.NoError(t, f.settlePurchase(started, payment.NewFailedResult(payment.FailureDeclined)))

@@ -28,10 +28,15 @@ var (
 	ErrPriceChanged       = apperror.New(apperror.KindConflict, "price_changed", "amountUgx is not the current price")
 	ErrCourseUnavailable  = apperror.New(apperror.KindConflict, "course_unavailable", "the course is not on sale")
 	ErrKeyConflict        = apperror.New(apperror.KindConflict, "id_conflict", "idempotencyKey was used for another course")
-	ErrPromptLimitReached = apperror.New(apperror.KindRateLimited, "prompt_limit_reached", "payerPhone got 5 payment prompts in 10 minutes")
+	ErrPromptLimitReached = apperror.New(apperror.KindRateLimited, "prompt_limit_reached",
+		"payerPhone received 5 payment prompts in 10 minutes")
 )
 
 func checkEligibility(tx *gorm.DB, userID uuid.UUID, request Request) error {
+	// The lock makes the instructor's deletion wait, so that it sees this purchase and keeps the payout number.
+	if err := tx.Exec("SELECT FROM courses WHERE id = ? FOR SHARE", request.CourseID).Error; err != nil {
+		return fmt.Errorf("lock course %s: %w", request.CourseID, err)
+	}
 	offer, err := course.GetOffer(tx, request.CourseID)
 	if errors.Is(err, apperror.ErrNotFound) {
 		return ErrCourseUnavailable

@@ -36,7 +36,9 @@ func (s *Service) GetReceipt(ctx context.Context, actor account.Actor, id uuid.U
 }
 
 // ListReceipts returns the caller's purchases, newest first.
-func (s *Service) ListReceipts(ctx context.Context, actor account.Actor, request pagination.Request) (pagination.Page[Receipt], error) {
+func (s *Service) ListReceipts(
+	ctx context.Context, actor account.Actor, request pagination.Request,
+) (pagination.Page[Receipt], error) {
 	order := pagination.TimeOrder{TimeColumn: "purchases.created_at", IDColumn: "purchases.id", Descending: true}
 	page, err := pagination.FindByTime(s.selectReceipts(ctx, actor), request, order, func(receipt Receipt) pagination.TimeKey {
 		return pagination.TimeKey{Time: receipt.CreatedAt, ID: receipt.ID}
@@ -50,7 +52,8 @@ func (s *Service) ListReceipts(ctx context.Context, actor account.Actor, request
 // selectReceipts skips failed refunds, because each has been replaced by a retry.
 func (s *Service) selectReceipts(ctx context.Context, actor account.Actor) *gorm.DB {
 	return s.DB.WithContext(ctx).Table("purchases").
-		Select("purchases.*, course_revisions.title AS course_title, refunds.status AS refund_status, refunds.settled_at AS refund_sent_at").
+		Select(`purchases.*, course_revisions.title AS course_title,
+			refunds.status AS refund_status, refunds.settled_at AS refund_sent_at`).
 		Joins("JOIN courses ON courses.id = purchases.course_id").
 		Joins("JOIN course_revisions ON course_revisions.id = courses.live_revision_id").
 		Joins("LEFT JOIN transfers AS refunds ON refunds.purchase_id = purchases.id AND refunds.status <> 'failed'").

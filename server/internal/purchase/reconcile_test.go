@@ -38,7 +38,7 @@ func TestChargeThatTimedOutAfterTheDebitIsFoundWithinThirtySeconds(t *testing.T)
 	require.Equal(t, purchase.StatusSucceeded, f.GetPurchase(started.ID).Status)
 }
 
-func TestChargeThatTheProviderNeverGotIsNotResent(t *testing.T) {
+func TestChargeThatTheProviderNeverReceivedIsNotResent(t *testing.T) {
 	f := newFixture(t)
 	f.Provider.SetNextFault(paymenttest.FaultTimeoutBefore)
 	started := f.StartPurchase(f.buyer, f.course)

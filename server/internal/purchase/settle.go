@@ -99,7 +99,9 @@ func fulfillPurchase(tx *gorm.DB, purchase Purchase) error {
 }
 
 func recordSale(tx *gorm.DB, purchase Purchase, offer course.Offer) error {
-	sale := payout.Sale{InstructorID: offer.InstructorID, CourseID: purchase.CourseID, PurchaseID: purchase.ID, GrossUgx: purchase.AmountUgx}
+	sale := payout.Sale{
+		InstructorID: offer.InstructorID, CourseID: purchase.CourseID, PurchaseID: purchase.ID, GrossUgx: purchase.AmountUgx,
+	}
 	if err := payout.RecordEarning(tx, sale); err != nil {
 		return err
 	}

@@ -15,8 +15,9 @@ func TestCallbackYieldsTheReferenceAndNoResult(t *testing.T) {
 	f := newFixture(t)
 	f.createCharge(t)
 	id := f.server.CompleteCharges("TS", "DP00800001001")[0].ID
+	body := fmt.Appendf(nil, `{"transaction":{"id":%q,"status_code":"TS"}}`, id)
 
-	actual, err := f.gateway.VerifyCallback(payment.Callback{Body: fmt.Appendf(nil, `{"transaction":{"id":%q,"status_code":"TS"}}`, id)})
+	actual, err := f.gateway.VerifyCallback(payment.Callback{Body: body})
 
 	require.NoError(t, err)
 	require.Equal(t, payment.CallbackEvent{Reference: f.order.Reference}, actual)

@@ -50,7 +50,9 @@ func NewGateway(options Options, clock clockwork.Clock) *Gateway {
 			TokenRequest: momohttp.Request{
 				Method: http.MethodPost,
 				Path:   "/auth/oauth2/token",
-				Body:   map[string]string{"client_id": options.ClientID, "client_secret": options.ClientSecret, "grant_type": "client_credentials"},
+				Body: map[string]string{
+					"client_id": options.ClientID, "client_secret": options.ClientSecret, "grant_type": "client_credentials",
+				},
 			},
 			Timeout: options.Timeout,
 			Clock:   clock,
@@ -61,9 +63,11 @@ func NewGateway(options Options, clock clockwork.Clock) *Gateway {
 // CreateCharge implements payment.MomoGateway.
 func (g *Gateway) CreateCharge(ctx context.Context, order payment.Order) (payment.Result, error) {
 	body, err := g.send(ctx, momohttp.Request{Method: http.MethodPost, Path: "/merchant/v1/payments/", Body: map[string]any{
-		"reference":   displayedReference,
-		"subscriber":  map[string]any{"country": country, "currency": currency, "msisdn": phone.GetNationalNumber(order.Phone)},
-		"transaction": map[string]any{"country": country, "currency": currency, "amount": order.AmountUgx, "id": formatID(order.Reference)},
+		"reference":  displayedReference,
+		"subscriber": map[string]any{"country": country, "currency": currency, "msisdn": phone.GetNationalNumber(order.Phone)},
+		"transaction": map[string]any{
+			"country": country, "currency": currency, "amount": order.AmountUgx, "id": formatID(order.Reference),
+		},
 	}})
 	if err != nil {
 		return payment.Result{}, err

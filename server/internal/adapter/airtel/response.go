@@ -64,8 +64,8 @@ func (g *Gateway) queryStatus(ctx context.Context, path string, reference uuid.U
 // convertTransaction decides on the transaction's status, since the code can say pending beside TS.
 func convertTransaction(body responseBody, reference uuid.UUID) (payment.Result, error) {
 	transaction := body.Data.Transaction
-	if string(transaction.ID) != formatID(reference) {
-		return payment.Result{}, fmt.Errorf("airtel: the response has transaction id %q, expected %s", transaction.ID, formatID(reference))
+	if expectedID := formatID(reference); string(transaction.ID) != expectedID {
+		return payment.Result{}, fmt.Errorf("airtel: the response has transaction id %q, expected %s", transaction.ID, expectedID)
 	}
 	switch transaction.Status {
 	case "TS":

@@ -74,7 +74,7 @@ func (c *Client) Send(ctx context.Context, request Request) (Response, error) {
 		}
 		c.discardAccessToken(accessToken)
 	}
-	return Response{}, fmt.Errorf("%w: HTTP 401 or 403 with a new token; check the credentials and the IP allowlist", payment.ErrUnsent)
+	return Response{}, fmt.Errorf("%w: HTTP 401 or 403 with a new token; check credentials and IP allowlist", payment.ErrUnsent)
 }
 
 func (c *Client) exchange(ctx context.Context, request Request, extraHeader http.Header) (Response, error) {

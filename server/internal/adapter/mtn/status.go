@@ -24,7 +24,9 @@ type statusBody struct {
 	FinancialTransactionID momohttp.Text
 }
 
-func (g *Gateway) queryStatus(ctx context.Context, client *momohttp.Client, path string, reference uuid.UUID) (payment.Result, error) {
+func (g *Gateway) queryStatus(
+	ctx context.Context, client *momohttp.Client, path string, reference uuid.UUID,
+) (payment.Result, error) {
 	response, err := client.Send(ctx, momohttp.Request{Method: http.MethodGet, Path: path + "/" + reference.String()})
 	if err != nil {
 		return payment.Result{}, fmt.Errorf("mtn: %w", err)

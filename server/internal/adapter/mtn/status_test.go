@@ -48,7 +48,7 @@ func TestFailureReasonIsMappedFromEitherShape(t *testing.T) {
 	}
 }
 
-func TestEmptyMerchantWalletIsNotBlamedOnThePayee(t *testing.T) {
+func TestEmptyMerchantWalletIsReportedAsProviderUnavailable(t *testing.T) {
 	f := newFixture(t)
 	f.setNextStatus(`"status":"FAILED","reason":"NOT_ENOUGH_FUNDS"`)
 

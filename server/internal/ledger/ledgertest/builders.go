@@ -34,7 +34,8 @@ type Course struct {
 func (f *Fixture) CreateLearner() User {
 	f.phoneCount++
 	user := User{Actor: account.Actor{UserID: uuid.New()}, Phone: fmt.Sprintf("+25677%07d", f.phoneCount)}
-	require.NoError(f.T, f.DB.Exec("INSERT INTO users (id, phone, created_at) VALUES (?, ?, ?)", user.UserID, user.Phone, StartTime).Error)
+	err := f.DB.Exec("INSERT INTO users (id, phone, created_at) VALUES (?, ?, ?)", user.UserID, user.Phone, StartTime).Error
+	require.NoError(f.T, err)
 	return user
 }
 
@@ -43,7 +44,8 @@ func (f *Fixture) CreateInstructor() User {
 	user := f.CreateLearner()
 	require.NoError(f.T, f.DB.Exec(`
 		INSERT INTO instructor_applications (
-			id, user_id, submission_id, status, bio, enterprises, years_farming, district, momo_number, momo_network, submitted_at, updated_at
+			id, user_id, submission_id, status, bio, enterprises, years_farming, district,
+			momo_number, momo_network, submitted_at, updated_at
 		) VALUES (gen_random_uuid(), ?, gen_random_uuid(), 'approved', 'Bio', '{dairy}', 9, 'Wakiso', ?, 'AIRTEL', ?, ?)`,
 		user.UserID, user.Phone, StartTime, StartTime).Error)
 	return user
@@ -54,10 +56,12 @@ func (f *Fixture) CreateCourse(instructor User, priceUgx int64) Course {
 	course := Course{ID: uuid.New(), PriceUgx: priceUgx}
 	require.NoError(f.T, f.DB.Exec(`
 		WITH course AS (
-			INSERT INTO courses (id, instructor_id, live_revision_id, published_at, created_at) VALUES (@id, @instructor, @id, @time, @time)
+			INSERT INTO courses (id, instructor_id, live_revision_id, published_at, created_at)
+			VALUES (@id, @instructor, @id, @time, @time)
 		)
 		INSERT INTO course_revisions (
-			id, course_id, status, submission_id, submitted_at, title, category, description, price_ugx, spoken_language, thumbnail_key, updated_at
+			id, course_id, status, submission_id, submitted_at,
+			title, category, description, price_ugx, spoken_language, thumbnail_key, updated_at
 		) VALUES (@id, @id, 'approved', @id, @time, 'Dairy basics', 'dairy', '', @price, 'en', 'thumbnail', @time)`,
 		map[string]any{"id": course.ID, "instructor": instructor.UserID, "price": priceUgx, "time": StartTime}).Error)
 	return course
@@ -66,7 +70,8 @@ func (f *Fixture) CreateCourse(instructor User, priceUgx int64) Course {
 // NewRequest returns a valid checkout with a new idempotency key.
 func NewRequest(buyer User, course Course) purchase.Request {
 	return purchase.Request{
-		IdempotencyKey: uuid.NewString(), CourseID: course.ID, Network: payment.NetworkMTN, PayerPhone: buyer.Phone, AmountUgx: course.PriceUgx,
+		IdempotencyKey: uuid.NewString(), CourseID: course.ID,
+		Network: payment.NetworkMTN, PayerPhone: buyer.Phone, AmountUgx: course.PriceUgx,
 	}
 }
 

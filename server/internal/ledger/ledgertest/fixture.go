@@ -1,4 +1,4 @@
-// Package ledgertest wires the purchase, payout and ledger services to a provider that the test steers.
+// Package ledgertest wires the purchase, payout and ledger services to a provider that the test controls.
 package ledgertest
 
 import (

@@ -1,4 +1,4 @@
-// Package paymenttest is a Mobile Money provider that a test steers, with injected faults and crashes.
+// Package paymenttest is a Mobile Money provider that a test controls, with injected faults and crashes.
 package paymenttest
 
 import (

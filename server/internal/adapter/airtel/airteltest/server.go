@@ -46,7 +46,9 @@ func Start(t testing.TB) *Server {
 
 // GetOptions returns adapter options with valid credentials.
 func (s *Server) GetOptions() airtel.Options {
-	return airtel.Options{BaseURL: s.URL, ClientID: clientID, ClientSecret: clientSecret, EncryptedPIN: encryptedPIN, Timeout: time.Minute}
+	return airtel.Options{
+		BaseURL: s.URL, ClientID: clientID, ClientSecret: clientSecret, EncryptedPIN: encryptedPIN, Timeout: time.Minute,
+	}
 }
 
 // GetEnvironment returns the settings that point the production binary at the server.
@@ -86,7 +88,9 @@ func (s *Server) issueToken(writer http.ResponseWriter, request *http.Request) {
 	defer s.mutex.Unlock()
 	token := rand.Text()
 	s.tokens["Bearer "+token] = true
-	providertest.WriteJSON(writer, http.StatusOK, map[string]string{"access_token": token, "token_type": "bearer", "expires_in": "180"})
+	providertest.WriteJSON(writer, http.StatusOK, map[string]string{
+		"access_token": token, "token_type": "bearer", "expires_in": "180",
+	})
 }
 
 // requireToken calls handle with the server's mutex held, and sends its result with HTTP status 200.

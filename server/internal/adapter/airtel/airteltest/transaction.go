@@ -70,7 +70,9 @@ func (s *Server) createCharge(request *http.Request) any {
 		return newRefusal("DP00800001009")
 	}
 	id := body.Transaction.ID
-	s.charges[id] = Transaction{ID: id, Status: "TIP", MSISDN: body.Subscriber.MSISDN, Amount: body.Transaction.Amount, ResponseCode: "DP00800001006"}
+	s.charges[id] = Transaction{
+		ID: id, Status: "TIP", MSISDN: body.Subscriber.MSISDN, Amount: body.Transaction.Amount, ResponseCode: "DP00800001006",
+	}
 	return newEnvelope(Transaction{ID: id, Status: "SUCCESS", ResponseCode: "DP00800001006"})
 }
 

@@ -52,7 +52,7 @@ func (s *Server) DropNextResponse() {
 	})))
 }
 
-// StallNextResponse processes the next request, and then waits until the client gives up.
+// StallNextResponse processes the next request, and then waits until the client disconnects.
 func (s *Server) StallNextResponse() {
 	s.nextHandler.Store(new(http.HandlerFunc(func(_ http.ResponseWriter, request *http.Request) {
 		s.handler.ServeHTTP(httptest.NewRecorder(), request)

@@ -107,7 +107,9 @@ func (s *Server) issueToken(writer http.ResponseWriter, request *http.Request) {
 		token := rand.Text()
 		s.productsByToken["Bearer "+token] = product
 		s.tokenCount++
-		providertest.WriteJSON(writer, http.StatusOK, map[string]any{"access_token": token, "token_type": "access_token", "expires_in": 3600})
+		providertest.WriteJSON(writer, http.StatusOK, map[string]any{
+			"access_token": token, "token_type": "access_token", "expires_in": 3600,
+		})
 	}
 }
 

@@ -97,7 +97,9 @@ func (t *Transaction) isValid() bool {
 
 func (s *Server) createTransaction(writer http.ResponseWriter, request *http.Request, product string) {
 	reference, err := uuid.Parse(request.Header.Get("X-Reference-Id"))
-	transaction := &Transaction{Product: product, Reference: reference, CallbackURL: request.Header.Get("X-Callback-Url"), Status: "PENDING"}
+	transaction := &Transaction{
+		Product: product, Reference: reference, CallbackURL: request.Header.Get("X-Callback-Url"), Status: "PENDING",
+	}
 	switch {
 	case err != nil || json.NewDecoder(request.Body).Decode(transaction) != nil || !transaction.isValid():
 		writer.WriteHeader(http.StatusBadRequest)
