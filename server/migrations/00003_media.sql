@@ -31,12 +31,13 @@ CREATE TABLE upload_chunks (
 );
 
 CREATE TABLE photos (
-    id         uuid PRIMARY KEY,
-    owner_id   uuid NOT NULL REFERENCES users,
-    purpose    text NOT NULL CHECK (purpose IN ('thumbnail', 'farm', 'message')),
-    image_key  text NOT NULL UNIQUE,
-    width      integer NOT NULL CHECK (width > 0),
-    height     integer NOT NULL CHECK (height > 0),
-    created_at timestamptz NOT NULL
+    id           uuid PRIMARY KEY,
+    owner_id     uuid NOT NULL REFERENCES users,
+    purpose      text NOT NULL CHECK (purpose IN ('thumbnail', 'farm', 'message')),
+    image_key    text NOT NULL UNIQUE,
+    width        integer NOT NULL CHECK (width > 0),
+    height       integer NOT NULL CHECK (height > 0),
+    created_at   timestamptz NOT NULL,
+    is_discarded boolean NOT NULL DEFAULT false
 );
 CREATE INDEX photos_owner_id_idx ON photos (owner_id);

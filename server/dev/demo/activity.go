@@ -88,7 +88,9 @@ func (h *history) askQuestion(ctx context.Context, person userContent, source co
 	if err != nil {
 		return err
 	}
-	input := question.ThreadInput{ID: uuid.New(), CourseID: source.getID(), Message: question.MessageInput{ID: uuid.New(), Text: thread.Text}}
+	input := question.ThreadInput{
+		ID: uuid.New(), CourseID: source.getID(), Message: question.MessageInput{ID: uuid.New(), Text: thread.Text},
+	}
 	if thread.Photo != nil {
 		photoID, err := h.savePicture(ctx, asker, media.PurposeMessage, *thread.Photo)
 		if err != nil {

@@ -52,7 +52,9 @@ func (h *history) discardNotifications() error {
 	return h.DB.Exec("DELETE FROM notifications WHERE created_at < ?", h.now.Add(-time.Hour)).Error
 }
 
-func (h *history) savePicture(ctx context.Context, owner account.Actor, purpose media.PhotoPurpose, scene artwork.Scene) (uuid.UUID, error) {
+func (h *history) savePicture(
+	ctx context.Context, owner account.Actor, purpose media.PhotoPurpose, scene artwork.Scene,
+) (uuid.UUID, error) {
 	picture, err := artwork.DrawPicture(scene)
 	if err != nil {
 		return uuid.Nil, err

@@ -16,7 +16,9 @@ const shortDurationSec = 12
 func newShortsStep(sources []shortContent) step {
 	videos := make([]videoSource, len(sources))
 	for index, source := range sources {
-		clip := artwork.Clip{Scene: source.Scene, Title: source.Title, Advice: source.Advice, DurationSec: shortDurationSec, IsPortrait: true}
+		clip := artwork.Clip{
+			Scene: source.Scene, Title: source.Title, Advice: source.Advice, DurationSec: shortDurationSec, IsPortrait: true,
+		}
 		videos[index] = videoSource{author: source.Author, kind: media.KindShort, clip: clip}
 	}
 	return step{name: "shorts", videos: videos, apply: func(ctx context.Context, h *history) error {

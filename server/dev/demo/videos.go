@@ -62,7 +62,8 @@ func uploadVideo(ctx context.Context, service *media.Service, author account.Act
 	if err != nil {
 		return err
 	}
-	if _, err := service.CreateUpload(ctx, author, media.UploadRequest{ID: id, Kind: source.kind, SizeBytes: int64(len(video))}); err != nil {
+	request := media.UploadRequest{ID: id, Kind: source.kind, SizeBytes: int64(len(video))}
+	if _, err := service.CreateUpload(ctx, author, request); err != nil {
 		return err
 	}
 	for index, chunk := range slices.Collect(slices.Chunk(video, media.ChunkSizeBytes)) {

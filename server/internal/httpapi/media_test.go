@@ -75,7 +75,8 @@ func TestFailedVideoReportsItsCause(t *testing.T) {
 
 	actual := server.UploadVideo(author, "lesson", []byte("not a video"))
 
-	require.Equal(t, contract.Video{ID: actual.ID, MediaState: "failed", Failure: new(contract.VideoFailure("unreadable_input"))}, actual)
+	expected := contract.Video{ID: actual.ID, MediaState: "failed", Failure: new(contract.VideoFailure("unreadable_input"))}
+	require.Equal(t, expected, actual)
 }
 
 func TestCancelledUploadReportsItsCause(t *testing.T) {

@@ -31,8 +31,9 @@ func TestPendingApplicantCannotPostAShort(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	applicant := server.CreateApplicant()
+	request := server.NewShortRequest(applicant)
 
-	applicant.Post("/instructor/shorts", server.NewShortRequest(applicant)).RequireError(http.StatusForbidden, "application_not_approved")
+	applicant.Post("/instructor/shorts", request).RequireError(http.StatusForbidden, "application_not_approved")
 }
 
 func TestShortNeedsAnUnusedShortVideoOfItsAuthor(t *testing.T) {

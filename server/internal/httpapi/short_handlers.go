@@ -10,7 +10,9 @@ import (
 	"ensigo/server/internal/short"
 )
 
-func (s *Server) ListShorts(ctx context.Context, request contract.ListShortsRequestObject) (contract.ListShortsResponseObject, error) {
+func (s *Server) ListShorts(
+	ctx context.Context, request contract.ListShortsRequestObject,
+) (contract.ListShortsResponseObject, error) {
 	page, err := s.services.Short.ListFeed(ctx, pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
 		return nil, err
@@ -18,7 +20,9 @@ func (s *Server) ListShorts(ctx context.Context, request contract.ListShortsRequ
 	return contract.ListShorts200JSONResponse{Items: mapSlice(page.Items, s.convertShort), NextCursor: page.NextCursor}, nil
 }
 
-func (s *Server) GetShortPlayback(ctx context.Context, request contract.GetShortPlaybackRequestObject) (contract.GetShortPlaybackResponseObject, error) {
+func (s *Server) GetShortPlayback(
+	ctx context.Context, request contract.GetShortPlaybackRequestObject,
+) (contract.GetShortPlaybackResponseObject, error) {
 	playback, err := s.services.Short.GetPlayback(ctx, request.ID)
 	if err != nil {
 		return nil, err
@@ -26,22 +30,31 @@ func (s *Server) GetShortPlayback(ctx context.Context, request contract.GetShort
 	return contract.GetShortPlayback200JSONResponse(convertPlayback(playback)), nil
 }
 
-func (s *Server) RecordShortView(ctx context.Context, request contract.RecordShortViewRequestObject) (contract.RecordShortViewResponseObject, error) {
+func (s *Server) RecordShortView(
+	ctx context.Context, request contract.RecordShortViewRequestObject,
+) (contract.RecordShortViewResponseObject, error) {
 	if err := s.services.Short.RecordView(ctx, getActor(ctx), request.ID); err != nil {
 		return nil, err
 	}
 	return contract.RecordShortView204Response{}, nil
 }
 
-func (s *Server) ListAuthoredShorts(ctx context.Context, request contract.ListAuthoredShortsRequestObject) (contract.ListAuthoredShortsResponseObject, error) {
-	page, err := s.services.Short.ListAuthoredShorts(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListAuthoredShorts(
+	ctx context.Context, request contract.ListAuthoredShortsRequestObject,
+) (contract.ListAuthoredShortsResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Short.ListAuthoredShorts(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListAuthoredShorts200JSONResponse{Items: mapSlice(page.Items, s.convertAuthoredShort), NextCursor: page.NextCursor}, nil
+	return contract.ListAuthoredShorts200JSONResponse{
+		Items: mapSlice(page.Items, s.convertAuthoredShort), NextCursor: page.NextCursor,
+	}, nil
 }
 
-func (s *Server) CreateShort(ctx context.Context, request contract.CreateShortRequestObject) (contract.CreateShortResponseObject, error) {
+func (s *Server) CreateShort(
+	ctx context.Context, request contract.CreateShortRequestObject,
+) (contract.CreateShortResponseObject, error) {
 	created, err := s.services.Short.CreateShort(ctx, getActor(ctx), short.Request{
 		ID: request.Body.ID, Title: request.Body.Title, Category: string(request.Body.Category), VideoID: request.Body.VideoID,
 	})
@@ -51,7 +64,9 @@ func (s *Server) CreateShort(ctx context.Context, request contract.CreateShortRe
 	return contract.CreateShort201JSONResponse(s.convertAuthoredShort(created)), nil
 }
 
-func (s *Server) DeleteShort(ctx context.Context, request contract.DeleteShortRequestObject) (contract.DeleteShortResponseObject, error) {
+func (s *Server) DeleteShort(
+	ctx context.Context, request contract.DeleteShortRequestObject,
+) (contract.DeleteShortResponseObject, error) {
 	if err := s.services.Short.DeleteShort(ctx, getActor(ctx), request.ID); err != nil {
 		return nil, err
 	}

@@ -14,6 +14,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ensigo/server/internal/account"
+	"ensigo/server/internal/database"
 )
 
 // ChunkSizeBytes is the size of every chunk but the last.
@@ -41,7 +42,12 @@ func (s *Service) SaveChunk(ctx context.Context, actor account.Actor, id uuid.UU
 	if err := s.store.PutObject(ctx, buildChunkKey(id, index), bytes.NewReader(data)); err != nil {
 		return err
 	}
-	return db.Clauses(clause.OnConflict{DoNothing: true}).Create(&uploadChunk{VideoID: id, ChunkIndex: index}).Error
+	err = db.Clauses(clause.OnConflict{DoNothing: true}).Create(&uploadChunk{VideoID: id, ChunkIndex: index}).Error
+	if database.IsConstraintViolation(err, "upload_chunks_video_id_fkey") {
+		// The cleanup task deleted the video during the transfer, so no later run would find this object.
+		return errors.Join(ErrUploadClosed, s.store.DeleteObjects(ctx, buildSourcePrefix(id)))
+	}
+	return err
 }
 
 func countChunks(video Video) int {

@@ -13,7 +13,7 @@ import (
 )
 
 // RetentionPeriod is how long an upload may stay unfinished, and how old unreferenced media must be
-// before it is deleted. It does not apply to a deleted user's media.
+// before it is deleted. It does not apply to discarded media, or to a deleted user's.
 const RetentionPeriod = 7 * 24 * time.Hour
 
 // A table that gains a reference to media must be added to these conditions. Until it is, its
@@ -25,7 +25,7 @@ const (
 		AND NOT EXISTS (SELECT FROM revision_lessons WHERE video_id = videos.id)
 		AND NOT EXISTS (SELECT FROM shorts WHERE video_id = videos.id)`
 
-	photoIsExpired = `(created_at <= ? OR ` + ownerIsDeleted + `)
+	photoIsExpired = `(is_discarded OR created_at <= ? OR ` + ownerIsDeleted + `)
 		AND NOT EXISTS (SELECT FROM course_revisions WHERE thumbnail_photo_id = photos.id)
 		AND NOT EXISTS (SELECT FROM application_photos WHERE photo_id = photos.id)
 		AND NOT EXISTS (SELECT FROM messages WHERE photo_id = photos.id)`

@@ -2,6 +2,7 @@ package media_test
 
 import (
 	"errors"
+	"io"
 	"testing"
 	"time"
 
@@ -80,7 +81,17 @@ func TestDiscardedUploadIsDeletedWithoutDelay(t *testing.T) {
 	f.requireNoMedia()
 }
 
-func TestCleanupKnowsEveryTableThatReferencesMedia(t *testing.T) {
+func TestDiscardedPhotoIsDeletedWithoutDelay(t *testing.T) {
+	f := newFixture(t)
+	mediatest.UploadPhoto(t, f.service, f.owner, media.PurposeMessage)
+	require.NoError(t, media.DiscardPhotos(f.db, f.db.Table("photos").Select("id")))
+
+	f.runCleanupAfter(0)
+
+	f.requireNoMedia()
+}
+
+func TestCleanupConditionsCoverEveryTableThatReferencesMedia(t *testing.T) {
 	f := newFixture(t)
 	var actual []string
 
@@ -102,5 +113,21 @@ func TestDeletionThatTheStoreRefusedIsRetried(t *testing.T) {
 
 	f.runCleanupAfter(0)
 
+	f.requireNoMedia()
+}
+
+func TestChunkThatArrivesAfterItsVideoIsDeletedLeavesNoObject(t *testing.T) {
+	f := newFixture(t)
+	id, result := f.createUpload(2), make(chan error)
+	body, client := io.Pipe()
+	go func() { result <- f.service.SaveChunk(t.Context(), f.owner, id, 0, body) }()
+	_, err := client.Write([]byte("xx"))
+	require.NoError(t, err)
+	require.NoError(t, media.DiscardVideo(f.db, id))
+	f.runCleanupAfter(0)
+
+	require.NoError(t, client.Close())
+
+	require.ErrorIs(t, <-result, media.ErrUploadClosed)
 	f.requireNoMedia()
 }

@@ -101,7 +101,9 @@ func (f *fixture) createLearner() account.Actor {
 
 func (f *fixture) createApplicant() account.Actor {
 	actor := f.createLearner()
-	form := instructor.Form{Bio: "Bio", Enterprises: []string{"dairy"}, District: "Mbale", MomoNumber: "+256772000111", MomoNetwork: "MTN"}
+	form := instructor.Form{
+		Bio: "Bio", Enterprises: []string{"dairy"}, District: "Mbale", MomoNumber: "+256772000111", MomoNetwork: "MTN",
+	}
 	_, err := (&instructor.Service{DB: f.db, Clock: f.clock}).SubmitApplication(f.Context(), actor, form)
 	require.NoError(f, err)
 	return actor

@@ -36,7 +36,7 @@ type imageVariant struct {
 
 var (
 	smallVariant = imageVariant{fileName: smallFileName, maxDimension: 480, maxBytes: 15_000}
-	// thumbnailVariants are downloaded while browsing, so even the large one is cheap.
+	// thumbnailVariants are downloaded while browsing, so even the large one has a low byte limit.
 	thumbnailVariants = []imageVariant{{fileName: largeFileName, maxDimension: 854, maxBytes: 50_000}, smallVariant}
 	// photoVariants keep enough detail to diagnose a leaf or an animal.
 	photoVariants = []imageVariant{{fileName: largeFileName, maxDimension: 1600, maxBytes: 300_000}, smallVariant}

@@ -16,7 +16,7 @@ import (
 	"ensigo/server/internal/database"
 )
 
-// LeaseDuration is the longest that a video stays with a dead worker. It is also the retry delay.
+// LeaseDuration is the longest that a crashed worker blocks a video. It is also the retry delay.
 const LeaseDuration = time.Minute
 
 const leaseRenewalInterval = LeaseDuration / 4
@@ -52,7 +52,7 @@ func (s *Service) acquireLease(ctx context.Context, id uuid.UUID) (video Video, 
 	return video, previousMediaKey, err
 }
 
-var errLeaseLost = errors.New("another worker has taken over the video")
+var errLeaseLost = errors.New("another worker holds the lease of the video")
 
 // updateLeasedVideo sets columns, or returns errLeaseLost.
 func (s *Service) updateLeasedVideo(ctx context.Context, video Video, columns map[string]any) error {

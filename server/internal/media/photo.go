@@ -40,7 +40,9 @@ type Photo struct {
 
 // SavePhoto re-encodes and stores a photo under the client-generated id. If the actor has already
 // saved that id for purpose, it returns the stored photo.
-func (s *Service) SavePhoto(ctx context.Context, actor account.Actor, id uuid.UUID, purpose PhotoPurpose, body io.Reader) (Photo, error) {
+func (s *Service) SavePhoto(
+	ctx context.Context, actor account.Actor, id uuid.UUID, purpose PhotoPurpose, body io.Reader,
+) (Photo, error) {
 	photo := Photo{ID: id, OwnerID: actor.UserID, Purpose: purpose, ImageKey: rand.Text()}
 	data, err := readPhoto(body)
 	if err != nil {
@@ -103,12 +105,20 @@ func (s *Service) insertPhoto(ctx context.Context, photo *Photo, images []encode
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), time.Minute)
 	defer cancel()
 	prefix := buildPhotoPrefix(*photo)
-	err := s.putImages(ctx, prefix, images)
-	if err == nil {
-		err = s.db.WithContext(ctx).Create(photo).Error
-	}
-	if err != nil {
+	if err := s.putImages(ctx, prefix, images); err != nil {
 		return errors.Join(err, s.store.DeleteObjects(ctx, prefix))
 	}
+	if err := s.db.WithContext(ctx).Create(photo).Error; err != nil {
+		return errors.Join(err, s.deleteUnrecordedImages(ctx, *photo))
+	}
 	return nil
+}
+
+// deleteUnrecordedImages checks for the row first, because an insert can commit and still report an error.
+func (s *Service) deleteUnrecordedImages(ctx context.Context, photo Photo) error {
+	err := s.db.WithContext(ctx).Take(&Photo{}, "image_key = ?", photo.ImageKey).Error
+	if !errors.Is(err, gorm.ErrRecordNotFound) {
+		return err
+	}
+	return s.store.DeleteObjects(ctx, buildPhotoPrefix(photo))
 }

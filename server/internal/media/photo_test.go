@@ -15,6 +15,7 @@ import (
 	"github.com/disintegration/imaging"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"ensigo/server/internal/apperror"
 	"ensigo/server/internal/media"
@@ -157,4 +158,19 @@ func TestAnotherUsersPhotoIDIsAConflict(t *testing.T) {
 	_, err := f.service.SavePhoto(t.Context(), f.owner, photo.ID, photo.Purpose, bytes.NewReader(mediatest.GeneratePhoto(t)))
 
 	require.ErrorIs(t, err, apperror.ErrIDConflict)
+}
+
+func TestPhotoSurvivesAConnectionLostAfterItsCommit(t *testing.T) {
+	f := newFixture(t)
+	id, data, connectionError := uuid.New(), mediatest.GeneratePhoto(t), errors.New("connection reset")
+	failInsert := func(db *gorm.DB) { db.Error = connectionError }
+	require.NoError(t, f.db.Callback().Create().After("gorm:create").Register("test:fail", failInsert))
+	_, err := f.service.SavePhoto(t.Context(), f.owner, id, media.PurposeMessage, bytes.NewReader(data))
+	require.ErrorIs(t, err, connectionError)
+
+	retried, err := f.service.SavePhoto(t.Context(), f.owner, id, media.PurposeMessage, bytes.NewReader(data))
+	require.NoError(t, err)
+
+	_, err = f.getResource(f.service.BuildPhotoURLs(retried).LargeURL)
+	require.NoError(t, err)
 }

@@ -24,7 +24,9 @@ func RequireOwnVideos(tx *gorm.DB, field string, ownerID uuid.UUID, kind VideoKi
 
 // RequireOwnPhotos returns the photos with the given ids. Unless each is a photo for purpose that
 // ownerID uploaded, the error names the request's field.
-func RequireOwnPhotos(tx *gorm.DB, field string, ownerID uuid.UUID, purpose PhotoPurpose, ids ...uuid.UUID) (map[uuid.UUID]Photo, error) {
+func RequireOwnPhotos(
+	tx *gorm.DB, field string, ownerID uuid.UUID, purpose PhotoPurpose, ids ...uuid.UUID,
+) (map[uuid.UUID]Photo, error) {
 	query := tx.Where("owner_id = ? AND purpose = ?", ownerID, purpose)
 	return requireRows(query, field, string(purpose)+" photo", ids, func(photo Photo) uuid.UUID { return photo.ID })
 }
@@ -37,7 +39,17 @@ func DiscardVideo(tx *gorm.DB, id uuid.UUID) error {
 	return tx.Model(&Video{ID: id}).Update("is_discarded", true).Error
 }
 
-func requireRows[Row any](query *gorm.DB, field, description string, ids []uuid.UUID, getID func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
+// DiscardPhotos lets the next cleanup delete the photos that idQuery selects, if they are unreferenced.
+func DiscardPhotos(tx *gorm.DB, idQuery *gorm.DB) error {
+	if err := tx.Model(&Photo{}).Where("id IN (?)", idQuery).Update("is_discarded", true).Error; err != nil {
+		return fmt.Errorf("discard photos: %w", err)
+	}
+	return nil
+}
+
+func requireRows[Row any](
+	query *gorm.DB, field, description string, ids []uuid.UUID, getID func(Row) uuid.UUID,
+) (map[uuid.UUID]Row, error) {
 	rowsByID := make(map[uuid.UUID]Row, len(ids))
 	if len(ids) == 0 {
 		return rowsByID, nil

@@ -49,12 +49,15 @@ func (s *Service) createRendition(ctx context.Context, video Video) (map[string]
 	if err != nil {
 		return nil, err
 	}
+	if err := s.storeOutput(ctx, video, directory.path); err != nil {
+		return nil, err
+	}
 	return map[string]any{
 		"state":            StateReady,
 		"duration_sec":     max(1, int(duration.Round(time.Second).Seconds())),
 		"size_bytes":       videoFile.Size(),
 		"lease_expires_at": nil,
-	}, s.storeOutput(ctx, video, directory.path)
+	}, nil
 }
 
 func (s *Service) storeOutput(ctx context.Context, video Video, outputDirectory string) error {

@@ -33,7 +33,7 @@ func (s *Service) TranscodeVideo(ctx context.Context, id uuid.UUID) error {
 		columns, err = buildFailure(sourceError.Reason), nil
 	}
 	if err != nil {
-		return errors.Join(fmt.Errorf("transcode video %s: %w", id, err), s.refundAttempt(ctx, video, err))
+		return errors.Join(fmt.Errorf("transcode video %s: %w", id, err), s.revertAttemptCount(ctx, video, err))
 	}
 	// A shutdown at this point must not discard the finished work.
 	if err := s.updateLeasedVideo(context.WithoutCancel(ctx), video, columns); err != nil {
@@ -65,10 +65,10 @@ func (s *Service) runAttempt(ctx context.Context, video Video, previousMediaKey 
 	return s.createRendition(ctx, video)
 }
 
-// refundAttempt uncounts an attempt that the video did not spoil, so that a store outage or a
-// deployment never costs the instructor an upload. Only a shutdown releases the lease: after an
+// revertAttemptCount excludes an attempt from MaxTranscodeAttempts unless the transcoder failed, so that
+// a store outage or a deployment never fails a video. Only a shutdown releases the lease: after an
 // error, its remainder is the retry delay.
-func (s *Service) refundAttempt(ctx context.Context, video Video, attemptError error) error {
+func (s *Service) revertAttemptCount(ctx context.Context, video Video, attemptError error) error {
 	columns := map[string]any{"attempt_count": video.AttemptCount - 1}
 	if errors.Is(ctx.Err(), context.Canceled) {
 		columns["lease_expires_at"] = nil

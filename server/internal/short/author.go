@@ -69,7 +69,9 @@ func (s *Service) CreateShort(ctx context.Context, actor account.Actor, request 
 }
 
 // ListAuthoredShorts returns the actor's shorts in every state, newest first.
-func (s *Service) ListAuthoredShorts(ctx context.Context, actor account.Actor, request pagination.Request) (pagination.Page[Short], error) {
+func (s *Service) ListAuthoredShorts(
+	ctx context.Context, actor account.Actor, request pagination.Request,
+) (pagination.Page[Short], error) {
 	query := selectShorts(s.DB.WithContext(ctx)).Where("shorts.author_id = ?", actor.UserID)
 	order := pagination.TimeOrder{TimeColumn: "shorts.created_at", IDColumn: "shorts.id", Descending: true}
 	return pagination.FindByTime(query, request, order, getCreationKey)

@@ -105,7 +105,7 @@ func TestPlaylistSourceIsNotFollowed(t *testing.T) {
 	requireFailure(t, writeSource(t, directory, "ffconcat version 1.0\nfile a.mp4\n"), media.FailureUnreadableInput)
 }
 
-func TestCancellationIsNotBlamedOnTheSource(t *testing.T) {
+func TestCancellationIsNotASourceError(t *testing.T) {
 	t.Parallel()
 	request := buildRequest(t, generateClip(t, "a.mp4", "color=size=64x36:duration=1"), media.PackagingMP4)
 	ctx, cancel := context.WithCancel(t.Context())
