@@ -10,7 +10,7 @@ test('Luganda applies at once, to the account, and after a restart', async ({ se
   await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: 'Luganda' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Ebinkwatako' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Akawunti' })).toBeVisible();
   await expect.poll(() => learner.get<User>('/me')).toMatchObject({ language: 'lg' });
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Etterekero' })).toBeVisible();
