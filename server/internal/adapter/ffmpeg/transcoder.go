@@ -38,7 +38,7 @@ func (Transcoder) TranscodeVideo(ctx context.Context, request media.TranscodeReq
 	}
 
 	if request.Packaging == media.PackagingHLS {
-		err = remuxToHLS(ctx, encodedPath, request.OutputDirectory)
+		err = RemuxToHLS(ctx, encodedPath, request.OutputDirectory)
 	} else {
 		err = os.Rename(encodedPath, filepath.Join(request.OutputDirectory, media.VideoFileName))
 	}
@@ -94,7 +94,8 @@ func extractPoster(ctx context.Context, videoPath string, duration time.Duration
 	return err
 }
 
-func remuxToHLS(ctx context.Context, videoPath, outputDirectory string) error {
+// RemuxToHLS packages an encoded video as media.VideoFileName and media.PlaylistFileName, without encoding it again.
+func RemuxToHLS(ctx context.Context, videoPath, outputDirectory string) error {
 	_, err := runProgram(ctx, "ffmpeg", "-i", "file:"+videoPath, "-c", "copy", "-f", "hls",
 		"-hls_time", strconv.Itoa(segmentSeconds), "-hls_playlist_type", "vod", "-hls_segment_type", "fmp4",
 		"-hls_flags", "single_file+independent_segments",
