@@ -22,11 +22,16 @@ func listPayouts(user apitest.User) []contract.Payout {
 	return apitest.Decode[contract.PayoutPage](user.Get("/instructor/payouts"), http.StatusOK).Items
 }
 
-func TestEarningsWithNoSaleAreZeroAndNameTheNextFriday(t *testing.T) {
+func TestEarningsWithNoSaleAreZero(t *testing.T) {
 	actual := newCheckoutFixture(t).instructor.GetEarnings()
 
 	require.Zero(t, actual.GrossUgx)
 	require.Len(t, actual.Weeks, 8)
+}
+
+func TestNextPayoutDateIsTheComingFriday(t *testing.T) {
+	actual := newCheckoutFixture(t).instructor.GetEarnings()
+
 	require.Equal(t, "2026-03-06", actual.NextPayoutDate.String())
 }
 

@@ -46,7 +46,7 @@ func TestBuyerGetsAnSmsReceiptWithTheReferenceThatTheAppShows(t *testing.T) {
 	require.Contains(t, actual, paid.Reference)
 }
 
-func TestFailedPurchaseShowsItsReasonAndCanBeRetried(t *testing.T) {
+func TestFailedPurchaseShowsItsReason(t *testing.T) {
 	f := newCheckoutFixture(t)
 	started := f.StartPurchase(f.buyer, f.course.ID, failingPayer)
 
@@ -55,7 +55,14 @@ func TestFailedPurchaseShowsItsReasonAndCanBeRetried(t *testing.T) {
 	actual := f.buyer.GetPurchase(started.ID)
 	require.Equal(t, contract.PurchaseStatusFailed, actual.Status)
 	require.Equal(t, contract.PaymentFailureInsufficientFunds, *actual.Failure)
-	require.NotEqual(t, started.ID, f.sendCheckout().ID)
+}
+
+func TestFailedPurchaseCanBeRetriedAtOnce(t *testing.T) {
+	f := newCheckoutFixture(t)
+	failed := f.StartPurchase(f.buyer, f.course.ID, failingPayer)
+	f.DeliverCallbacks()
+
+	require.NotEqual(t, failed.ID, f.sendCheckout().ID)
 }
 
 func TestSilentPurchaseExpiresAfterThreeMinutesWithoutAWorker(t *testing.T) {

@@ -8,23 +8,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ensigo/server/internal/ledger"
-	"ensigo/server/internal/ledger/ledgertest"
 	"ensigo/server/internal/payment"
 )
-
-type fixture struct {
-	*ledgertest.Fixture
-	instructor, buyer ledgertest.User
-	course            ledgertest.Course
-}
-
-func newFixture(t *testing.T) fixture {
-	t.Parallel()
-	f := fixture{Fixture: ledgertest.New(t)}
-	f.buyer, f.instructor = f.CreateLearner(), f.CreateInstructor()
-	f.course = f.CreateCourse(f.instructor, 20_000)
-	return f
-}
 
 func (f fixture) failRefund() {
 	f.PayTwice(f.buyer, f.course)

@@ -57,6 +57,16 @@ func TestPurchaseResolvedAsSucceededIsASale(t *testing.T) {
 	f.RequireConsistentLedger()
 }
 
+func TestResolutionErasesTheNumberOfADeletedPayer(t *testing.T) {
+	f := newFixture(t)
+	started := f.StartPurchase(f.buyer, f.course)
+	f.DeleteAccount(f.buyer)
+
+	require.NoError(t, f.resolvePayment(t, started.Reference, payment.StatusFailed))
+
+	require.Nil(t, f.GetPurchase(started.ID).PayerPhone)
+}
+
 func TestPayoutResolvedAsFailedReturnsToPending(t *testing.T) {
 	f := newFixture(t)
 	reference := f.startPayout()

@@ -165,3 +165,13 @@ func TestOnlyAbandonedWorkDirectoriesAreRemoved(t *testing.T) {
 	require.Contains(t, f.listFileNames(f.workDirectory), "source")
 	require.NoError(t, resume())
 }
+
+func TestLessonOver60MinutesFails(t *testing.T) {
+	f := newFixture(t)
+	source, err := os.ReadFile(mediatest.RunFFmpeg(t, "source.mp4", "-f", "lavfi", "-i", "color=size=16x16:rate=1:duration=3601"))
+	require.NoError(t, err)
+
+	actual := f.transcodeVideo(mediatest.UploadVideo(t, f.service, f.owner, media.KindLesson, source))
+
+	require.Equal(t, new(media.FailureDurationExceeded), actual.Failure)
+}

@@ -110,9 +110,21 @@ func findExistingPurchase(tx *gorm.DB, userID uuid.UUID, request Request) (Purch
 
 // sendCharge is called once per purchase. After an ambiguous reply the purchase stays initiated.
 func (s *Service) sendCharge(ctx context.Context, purchase Purchase) error {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), gatewayTimeout)
+	ctx = context.WithoutCancel(ctx)
+	result, err := s.createCharge(ctx, purchase)
+	if err != nil {
+		return fmt.Errorf("create charge: %w", err)
+	}
+	// A separate timeout stores the result of a provider call that has exhausted gatewayTimeout.
+	ctx, cancel := context.WithTimeout(ctx, gatewayTimeout)
 	defer cancel()
+	return s.applyResult(ctx, purchase.ID, result)
+}
 
+// createCharge converts payment.ErrUnsent to a failed result, so that the learner can retry at once.
+func (s *Service) createCharge(ctx context.Context, purchase Purchase) (payment.Result, error) {
+	ctx, cancel := context.WithTimeout(ctx, gatewayTimeout)
+	defer cancel()
 	result, err := s.Gateway.CreateCharge(ctx, payment.Order{
 		Network:   purchase.Network,
 		Phone:     *purchase.PayerPhone,
@@ -121,10 +133,7 @@ func (s *Service) sendCharge(ctx context.Context, purchase Purchase) error {
 	})
 	if errors.Is(err, payment.ErrUnsent) {
 		slog.ErrorContext(ctx, "charge not sent", "reference", purchase.Reference, "error", err)
-		return s.applyResult(ctx, purchase.ID, payment.NewFailedResult(payment.FailureProviderUnavailable))
+		return payment.NewFailedResult(payment.FailureProviderUnavailable), nil
 	}
-	if err != nil {
-		return fmt.Errorf("create charge: %w", err)
-	}
-	return s.applyResult(ctx, purchase.ID, result)
+	return result, err
 }

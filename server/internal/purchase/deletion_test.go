@@ -48,6 +48,18 @@ func TestPurchaseThatSucceedsAfterDeletionIsRefunded(t *testing.T) {
 	require.Zero(t, f.GetTotals(f.instructor))
 }
 
+func TestRefundNumberOfADeletedUserIsErasedOnceTheRefundIsSent(t *testing.T) {
+	f := newFixture(t)
+	f.PayTwice(f.buyer, f.course)
+	f.DeleteAccount(f.buyer)
+	f.RunTasks(0)
+
+	f.Provider.CompleteAll("")
+	f.RunTasks(time.Minute)
+
+	require.Nil(t, f.ListTransfers()[0].MomoNumber)
+}
+
 func TestRefundWhoseNumberWasErasedAlertsStaff(t *testing.T) {
 	f := newFixture(t)
 	started := f.StartPurchase(f.buyer, f.course)

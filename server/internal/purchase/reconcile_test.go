@@ -6,25 +6,10 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"ensigo/server/internal/ledger/ledgertest"
 	"ensigo/server/internal/payment"
 	"ensigo/server/internal/payment/paymenttest"
 	"ensigo/server/internal/purchase"
 )
-
-type fixture struct {
-	*ledgertest.Fixture
-	instructor, buyer ledgertest.User
-	course            ledgertest.Course
-}
-
-func newFixture(t *testing.T) fixture {
-	t.Parallel()
-	f := fixture{Fixture: ledgertest.New(t)}
-	f.instructor, f.buyer = f.CreateInstructor(), f.CreateLearner()
-	f.course = f.CreateCourse(f.instructor, 20_000)
-	return f
-}
 
 func TestChargeThatTimedOutAfterTheDebitIsFoundWithinThirtySeconds(t *testing.T) {
 	f := newFixture(t)
@@ -47,6 +32,18 @@ func TestChargeThatTheProviderNeverReceivedIsNotResent(t *testing.T) {
 
 	require.Empty(t, f.Provider.ListCharges())
 	require.Equal(t, purchase.StatusExpired, f.GetPurchase(started.ID).Status)
+}
+
+func TestInitiatedPurchaseExpiresWithoutAWorker(t *testing.T) {
+	f := newFixture(t)
+	f.Provider.SetNextFault(paymenttest.FaultTimeoutBefore)
+	started := f.StartPurchase(f.buyer, f.course)
+	f.Clock.Advance(purchase.ApprovalTimeout)
+
+	actual, err := f.Purchase.GetReceipt(t.Context(), f.buyer.Actor, started.ID)
+
+	require.NoError(t, err)
+	require.Equal(t, purchase.StatusExpired, actual.Status)
 }
 
 func TestUnreachableProviderFailsThePurchaseAtOnce(t *testing.T) {

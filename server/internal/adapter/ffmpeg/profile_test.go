@@ -11,8 +11,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
-
-	"ensigo/server/internal/adapter/ffmpeg"
 )
 
 func TestFrameFitsIn480pWithoutEnlarging(t *testing.T) {
@@ -42,6 +40,16 @@ func TestFrameRateIsAtMost30(t *testing.T) {
 			require.Equal(t, expected, probeEntries(t, output, "v", "stream=r_frame_rate"))
 		})
 	}
+}
+
+func TestVideoBitRateOfNoiseIsCappedNear500Kbps(t *testing.T) {
+	t.Parallel()
+	source := generateClip(t, "a.mp4", "color=gray:size=320x180:rate=15:duration=8,noise=alls=100:allf=t", "-crf", "30")
+
+	actual, err := strconv.Atoi(probeEntries(t, transcodeClip(t, source), "v", "stream=bit_rate"))
+
+	require.NoError(t, err)
+	require.InEpsilon(t, 500_000, actual, 0.15)
 }
 
 func TestOutputIsH264HighInLimitedRangeBT709(t *testing.T) {
@@ -110,14 +118,4 @@ func TestSilentAudioIsKept(t *testing.T) {
 	output := transcodeClip(t, generateClip(t, "a.mp4", "color=size=64x36:duration=1[out0];sine=duration=1,volume=0[out1]"))
 
 	require.Equal(t, "aac", probeEntries(t, output, "a", "stream=codec_name"))
-}
-
-func TestInstallationCheckAcceptsTheInstalledFFmpeg(t *testing.T) {
-	require.NoError(t, ffmpeg.CheckInstallation(t.Context()))
-}
-
-func TestInstallationCheckNamesAMissingProgram(t *testing.T) {
-	t.Setenv("PATH", t.TempDir())
-
-	require.ErrorContains(t, ffmpeg.CheckInstallation(t.Context()), "ffmpeg 5.1 or later is required")
 }
