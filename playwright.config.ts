@@ -21,8 +21,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },
+    { name: 'demo-data', testDir: 'test/screenshots', testMatch: '*.setup.ts' },
     {
       name: 'screenshots',
+      dependencies: ['demo-data'],
       testDir: 'test/screenshots',
       testMatch: '*.spec.ts',
       use: { deviceScaleFactor: 2 },

@@ -8,6 +8,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../app/App';
 import { expo } from '../app.json';
 import type { Services } from '../services/services';
+import { chooseLanguage } from '../stores/languageStore';
 import { adoptPresetSession } from './presetSession';
 import { createBrowserFileService } from './services/files';
 import { createBrowserMediaPickerService } from './services/mediaPicker';
@@ -34,6 +35,7 @@ const services: Services = {
   tokenStorage: createBrowserTokenStorageService(),
 };
 
+window.chooseLanguage = chooseLanguage;
 adaptVideoElements();
 adoptPresetSession();
 registerRootComponent(() => <App services={services} />);

@@ -16,5 +16,7 @@ declare global {
   interface Window {
     /** Changes the connection type that the app sees, now and after a reload. */
     setConnectionType: (connectionType: 'wifi' | 'cellular' | 'none') => void;
+    /** Switches the language of the open screen. */
+    chooseLanguage: (language: 'en' | 'lg') => void;
   }
 }

@@ -11,7 +11,7 @@ import { DEV_SERVER_PATH } from './paths';
 const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432/ensigo_dev?password=ensigo&sslmode=disable';
 const LISTENING_LINE = /dev server is listening.*?(http:\/\/[\d.:]+)/;
 
-function buildDatabaseUrl(databaseName: string): string {
+export function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
