@@ -52,7 +52,7 @@ type Settings map[string]string
 func NewServer(t testing.TB, overrides ...Settings) *Server {
 	t.Helper()
 	configureLogging()
-	listener := listen(t)
+	listener := openListener(t)
 	s := &Server{
 		T:              t,
 		URL:            "http://" + listener.Addr().String(),
@@ -61,7 +61,7 @@ func NewServer(t testing.TB, overrides ...Settings) *Server {
 		MediaDirectory: t.TempDir(),
 	}
 
-	environment := Settings{"DATABASE_URL": databasetest.CreateDatabase(t), "REDIS_NAMESPACE": "ensigo-test-" + uuid.NewString()}
+	environment := Settings{"DATABASE_URL": databasetest.LeaseDatabase(t), "REDIS_NAMESPACE": "ensigo-test-" + uuid.NewString()}
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}
@@ -87,14 +87,14 @@ func NewServer(t testing.TB, overrides ...Settings) *Server {
 // StartReplica starts a second API on the same database, Redis namespace and stand-ins, and returns its URL.
 func (s *Server) StartReplica() string {
 	s.T.Helper()
-	listener, replica := listen(s.T), app.New(s.Dependencies)
+	listener, replica := openListener(s.T), app.New(s.Dependencies)
 	handler, err := replica.NewAPIHandler()
 	require.NoError(s.T, err)
 	runUntilCleanup(s.T, replica.NewAPILoop(listener, handler))
 	return "http://" + listener.Addr().String()
 }
 
-func listen(t testing.TB) net.Listener {
+func openListener(t testing.TB) net.Listener {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)

@@ -17,7 +17,7 @@ import (
 
 func openEmptyDatabase(t *testing.T) *gorm.DB {
 	t.Helper()
-	db := databasetest.Open(t, clockwork.NewRealClock())
+	db := databasetest.Connect(t, databasetest.CreateDatabase(t), clockwork.NewRealClock())
 	require.NoError(t, db.Exec("DROP SCHEMA public CASCADE").Error)
 	require.NoError(t, db.Exec("CREATE SCHEMA public").Error)
 	return db

@@ -14,6 +14,7 @@ import (
 	"ensigo/server/internal/apitest"
 	"ensigo/server/internal/contract"
 	"ensigo/server/internal/database"
+	"ensigo/server/internal/database/databasetest"
 )
 
 func TestUnchangedReadIsNotModified(t *testing.T) {
@@ -60,7 +61,7 @@ func TestJSONIsGzippedOnRequest(t *testing.T) {
 
 func TestInternalErrorHidesItsCause(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
+	server := apitest.NewServer(t, apitest.Settings{"DATABASE_URL": databasetest.CreateDatabase(t)})
 	user := server.CreateLearner()
 	require.NoError(t, server.DB.Exec("ALTER TABLE sessions RENAME TO renamed_sessions").Error)
 

@@ -40,7 +40,7 @@ func listAllPages(t *testing.T, db *gorm.DB, isDescending bool) []entry {
 }
 
 func TestPagesListEachRowOnceAlsoWithEqualTimestamps(t *testing.T) {
-	db := databasetest.Open(t, clockwork.NewRealClock())
+	db := databasetest.Connect(t, databasetest.CreateDatabase(t), clockwork.NewRealClock())
 	require.NoError(t, db.Exec(`CREATE TABLE entries AS
 		SELECT gen_random_uuid() AS id, now() + index / 4 * interval '1 microsecond' AS created_at
 		FROM generate_series(1, 9) AS index`).Error)
