@@ -18,9 +18,6 @@ import (
 
 // CreateCourse creates a draft under a client-generated ID, or returns actor's course with that ID.
 func (s *Service) CreateCourse(ctx context.Context, actor account.Actor, courseID uuid.UUID, details Details) (Authored, error) {
-	if courseID == uuid.Nil {
-		return Authored{}, apperror.NewFieldError("id", "invalid", "must not be the nil UUID")
-	}
 	details, err := cleanDetails(details)
 	if err != nil {
 		return Authored{}, err

@@ -77,8 +77,8 @@ func cleanDraft(draft Draft) (Draft, error) {
 
 // cleanOutlineItem returns the clean title of a module or lesson, and adds its id to seenIDs.
 func cleanOutlineItem(field string, id uuid.UUID, title string, seenIDs map[uuid.UUID]bool) (string, error) {
-	if id == uuid.Nil || seenIDs[id] {
-		return "", apperror.NewFieldError(field+".id", "invalid", "must be a non-nil UUID that is unique in the draft")
+	if seenIDs[id] {
+		return "", apperror.NewFieldError(field+".id", "invalid", "must be unique in the draft")
 	}
 	seenIDs[id] = true
 	return usertext.RequireLine(field+".title", title, usertext.MaxTitleLength)

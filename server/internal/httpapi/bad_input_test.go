@@ -32,6 +32,8 @@ func listInvalidValues(schema *openapi3.Schema) []any {
 		return values
 	case schema.Type.Is("string") && schema.MaxLength != nil:
 		return []any{"a\x00b", strings.Repeat("ŋ", int(*schema.MaxLength)+1)}
+	case schema.Format == "uuid":
+		return []any{"a\x00b", "not-valid", uuid.Nil.String()}
 	case schema.Type.Is("array") && schema.MaxItems != nil:
 		return []any{"text", make([]any, *schema.MaxItems+1)}
 	}
@@ -44,7 +46,7 @@ func listExtremeValues(schema *openapi3.Schema) []any {
 	case schema.Type.Is("integer") && schema.Max == nil:
 		return []any{int64(math.MaxInt32) + 1, int64(math.MaxInt64)}
 	case schema.Format == "uuid":
-		return []any{uuid.Nil.String(), uuid.NewString()}
+		return []any{uuid.NewString()}
 	case schema.Format == "date-time":
 		return []any{"0000-01-01T00:00:00Z", "9999-12-31T23:59:59Z", "2026-02-31T00:00:00Z"}
 	case schema.MaxLength != nil:
@@ -140,9 +142,8 @@ func TestUnknownIDInAnyPathIsRefused(t *testing.T) {
 		if !strings.Contains(operation.pathTemplate, "{id}") || operation.OperationID == "savePhoto" {
 			continue
 		}
-		// GORM ignores a zero primary key, so the nil UUID could match any row.
 		valid := cases[operation.OperationID]
-		path := operation.buildPath(valid, map[string]string{"id": uuid.Nil.String()})
+		path := operation.buildPath(valid, map[string]string{"id": uuid.NewString()})
 		for _, caller := range []apitest.User{m.author, m.buyer, m.reviewer} {
 			actual := caller.Send(operation.method, path, valid.getBody(caller)).Status
 

@@ -14,6 +14,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"ensigo/server/internal/apperror"
 )
@@ -26,8 +27,17 @@ var validationOptions = &openapi3filter.Options{
 	KeepValidatedValue:  true,
 	SkipSettingDefaults: true,
 	SchemaValidationOptions: []openapi3.SchemaValidationOption{
-		openapi3.WithStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(`(?i)^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`)),
+		openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateID)),
 	},
+}
+
+// validateID refuses the nil UUID too: GORM treats a zero primary key as absent, so its row could not be updated.
+func validateID(text string) error {
+	id, err := uuid.Parse(text)
+	if err != nil || id == uuid.Nil || !strings.EqualFold(id.String(), text) {
+		return errors.New("must be a non-nil UUID in its hyphenated form")
+	}
+	return nil
 }
 
 // validateRequest leaves a binary body unread, so that its handler can stream it.
