@@ -29,9 +29,10 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
 CREATE INDEX sessions_expires_at_idx ON sessions (expires_at);
 
+-- A code with no phone is void, and still counts toward the hourly limits.
 CREATE TABLE one_time_codes (
     id         uuid PRIMARY KEY,
-    phone      phone_number NOT NULL,
+    phone      phone_number,
     purpose    text NOT NULL CHECK (purpose IN ('sign_in', 'payout_number')),
     code_hash  text NOT NULL,
     client_ip  text NOT NULL,

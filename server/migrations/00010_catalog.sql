@@ -34,6 +34,9 @@ CREATE INDEX search_terms_trigram_idx ON search_terms USING gin (term gin_trgm_o
 -- +goose StatementBegin
 CREATE FUNCTION reindex_instructor_name() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+    -- A concurrent approval would otherwise add an entry with the old name.
+    PERFORM FROM courses WHERE instructor_id = NEW.id ORDER BY id FOR NO KEY UPDATE;
+
     UPDATE catalog_entries e
     SET instructor_name = l.instructor_name, headline_vector = l.headline_vector, search_vector = l.search_vector
     FROM listed_courses l

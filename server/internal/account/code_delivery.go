@@ -17,7 +17,7 @@ import (
 	"ensigo/server/internal/phone"
 )
 
-// ResendInterval is the wait between two codes for one phone and purpose.
+// ResendInterval is the minimum time between two codes for one phone and purpose.
 const ResendInterval = time.Minute
 
 const (
@@ -94,25 +94,25 @@ func (s *Service) checkSendLimits(tx *gorm.DB, row oneTimeCode) error {
 		{tx.Where("client_ip = ?", row.ClientIP), s.CodeLimits.PerIP},
 		{tx, s.CodeLimits.Total},
 	} {
-		wait, err := findWait(limit.codes, limit.maxCount, codeLimitWindow, now)
+		retryDelay, err := findRetryDelay(limit.codes, limit.maxCount, codeLimitWindow, now)
 		if err != nil {
 			return err
 		}
-		if wait > 0 {
-			return ErrCodeLimitReached.WithRetryAfter(wait)
+		if retryDelay > 0 {
+			return ErrCodeLimitReached.WithRetryAfter(retryDelay)
 		}
 	}
 
 	unusedCodes := tx.Where("phone = ? AND purpose = ? AND used_at IS NULL", row.Phone, row.Purpose)
-	wait, err := findWait(unusedCodes, 1, ResendInterval, now)
-	if err == nil && wait > 0 {
-		return ErrResendTooSoon.WithRetryAfter(min(wait, ResendInterval))
+	retryDelay, err := findRetryDelay(unusedCodes, 1, ResendInterval, now)
+	if err == nil && retryDelay > 0 {
+		return ErrResendTooSoon.WithRetryAfter(min(retryDelay, ResendInterval))
 	}
 	return err
 }
 
-// findWait returns the time until fewer than maxCount of codes are younger than window.
-func findWait(codes *gorm.DB, maxCount int, window time.Duration, now time.Time) (time.Duration, error) {
+// findRetryDelay returns the time until fewer than maxCount of codes are younger than window.
+func findRetryDelay(codes *gorm.DB, maxCount int, window time.Duration, now time.Time) (time.Duration, error) {
 	var creationTimes []time.Time
 	err := codes.Model(&oneTimeCode{}).Where("created_at > ?", now.Add(-window)).
 		Order("created_at DESC").Offset(maxCount-1).Limit(1).Pluck("created_at", &creationTimes).Error

@@ -28,7 +28,7 @@ type codeAttempt struct {
 	UpdatedAt    time.Time
 }
 
-// VerifyPayoutNumberCode uses up a code of SendPayoutNumberCode, and runs apply in the same
+// VerifyPayoutNumberCode redeems a code of SendPayoutNumberCode, and runs apply in the same
 // transaction. If apply fails, the code stays valid.
 func (s *Service) VerifyPayoutNumberCode(ctx context.Context, actor Actor, codeInput string, apply func(tx *gorm.DB) error) error {
 	user, err := FindUser(s.DB.WithContext(ctx), actor.UserID)
@@ -47,7 +47,7 @@ func (s *Service) redeemCode(
 	}
 
 	// A wrong entry must commit its failure count, so its error is kept outside the transaction.
-	var refusal error
+	var entryError error
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.LockKey(tx, "code attempts "+phoneNumber); err != nil {
 			return err
@@ -67,7 +67,7 @@ func (s *Service) redeemCode(
 		}
 
 		if !slices.ContainsFunc(rows, func(row oneTimeCode) bool { return s.isMatchingCode(row, code) }) {
-			refusal = attempt.countFailure(now)
+			entryError = attempt.countFailure(now)
 			return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&attempt).Error
 		}
 		// apply locks the user's row, which deletion also locks before the rows below.
@@ -82,7 +82,7 @@ func (s *Service) redeemCode(
 	if err != nil {
 		return err
 	}
-	return refusal
+	return entryError
 }
 
 // findUnlockedAttempt returns the failure count of phoneNumber, or ErrPhoneLocked during a lockout.

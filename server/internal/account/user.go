@@ -72,13 +72,14 @@ func EraseUser(tx *gorm.DB, user User) error {
 	return nil
 }
 
-// endAccess deletes the sessions of user and every code record of their phone.
+// endAccess deletes the sessions of user, and removes their phone from every code record.
 func endAccess(tx *gorm.DB, user User) error {
 	if err := tx.Delete(&session{}, "user_id = ?", user.ID).Error; err != nil {
 		return fmt.Errorf("delete sessions: %w", err)
 	}
-	if err := tx.Delete(&oneTimeCode{}, "phone = ?", user.Phone).Error; err != nil {
-		return fmt.Errorf("delete codes: %w", err)
+	// Deleting the rows would reset the IP and total limits on SMS.
+	if err := tx.Model(&oneTimeCode{}).Where("phone = ?", user.Phone).Update("phone", nil).Error; err != nil {
+		return fmt.Errorf("void codes: %w", err)
 	}
 	if err := tx.Delete(&codeAttempt{}, "phone = ?", user.Phone).Error; err != nil {
 		return fmt.Errorf("delete code attempts: %w", err)

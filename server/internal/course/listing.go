@@ -5,7 +5,6 @@ package course
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,19 +19,19 @@ func (s *Service) UnlistCourse(ctx context.Context, actor account.Actor, courseI
 		if authored.LiveRevisionID == nil {
 			return ErrInvalidTransition.WithMessage("the course has never been published")
 		}
-		return unlist(tx, courseID, database.GetTimestamp(s.Clock))
+		return removeFromCatalog(tx, courseID)
 	})
 }
 
 // DeleteUserData unlists the courses of a deleted user, and deletes what was never published.
 // Call it after instructor.DeleteUserData, which locks the application.
-func DeleteUserData(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
+func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
 	var courses []Course
 	if err := tx.Clauses(database.ForUpdate).Order("id").Find(&courses, "instructor_id = ?", userID).Error; err != nil {
 		return fmt.Errorf("lock courses: %w", err)
 	}
 	for _, course := range courses {
-		if err := unlist(tx, course.ID, now); err != nil {
+		if err := removeFromCatalog(tx, course.ID); err != nil {
 			return err
 		}
 		if err := updateCourse(tx, course.ID, map[string]any{"takedown_reason": nil}); err != nil {
@@ -45,9 +44,9 @@ func DeleteUserData(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 	return nil
 }
 
-// unlist also stops a revision that is already in review from relisting the course.
-func unlist(tx *gorm.DB, courseID uuid.UUID, now time.Time) error {
-	if err := updateCourse(tx, courseID, map[string]any{"unlisted_at": now}); err != nil {
+// removeFromCatalog also stops a revision that is already in review from relisting the course.
+func removeFromCatalog(tx *gorm.DB, courseID uuid.UUID) error {
+	if err := updateCourse(tx, courseID, map[string]any{"unlisted_at": tx.NowFunc()}); err != nil {
 		return err
 	}
 	if err := tx.Model(&Revision{}).Where("course_id = ?", courseID).Update("is_relisting", false).Error; err != nil {

@@ -4,7 +4,6 @@ package course
 
 import (
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,7 +25,7 @@ const liveLessonQuery = `
 	WHERE l.lesson_id = ?`
 
 // TakeDownCourse unlists a published course with a reason that its author sees, and returns its offer.
-func TakeDownCourse(tx *gorm.DB, courseID uuid.UUID, reason string, now time.Time) (Offer, error) {
+func TakeDownCourse(tx *gorm.DB, courseID uuid.UUID, reason string) (Offer, error) {
 	if _, err := lockCourse(tx, courseID); err != nil {
 		return Offer{}, err
 	}
@@ -37,7 +36,7 @@ func TakeDownCourse(tx *gorm.DB, courseID uuid.UUID, reason string, now time.Tim
 	if err := updateCourse(tx, courseID, map[string]any{"takedown_reason": reason}); err != nil {
 		return Offer{}, err
 	}
-	return offer, unlist(tx, courseID, now)
+	return offer, removeFromCatalog(tx, courseID)
 }
 
 // BlockLesson blocks the video of a live lesson. Blocking it again replaces the reason.

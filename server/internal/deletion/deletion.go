@@ -22,15 +22,16 @@ import (
 )
 
 // The order matters: payout.CloseAccount reads the application, which a later step deletes.
+// The last two steps follow those that wait for a concurrent review decision, so they see its rows.
 var steps = []func(tx *gorm.DB, userID uuid.UUID) error{
-	review.DeleteUserData,
 	payout.CloseAccount,
 	purchase.ErasePayerPhones,
 	instructor.DeleteUserData,
-	func(tx *gorm.DB, userID uuid.UUID) error { return course.DeleteUserData(tx, userID, tx.NowFunc()) },
+	course.DeleteUserData,
 	question.DeleteUserData,
 	playback.DeleteUserData,
 	short.DeleteUserData,
+	review.DeleteUserData,
 	notification.DeleteUserData,
 }
 

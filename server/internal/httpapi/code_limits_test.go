@@ -116,3 +116,13 @@ func TestForeignNumberIsNamedAsTheCause(t *testing.T) {
 
 	requestSignInCode(client, "+254712345678").RequireFieldError("phone", contract.FieldErrorCodePhoneForeign)
 }
+
+func TestDeletingAnAccountDoesNotResetTheLimitOfItsAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, apitest.Settings{"CODES_PER_IP_PER_HOUR": "1"})
+	server.SignIn(signInPhone).Delete("/me").RequireStatus(http.StatusNoContent)
+
+	response := requestSignInCode(server.NewAnonymousClient(), signInPhone)
+
+	response.RequireError(http.StatusTooManyRequests, contract.ErrorCodeCodeLimitReached)
+}

@@ -28,9 +28,10 @@ type ProgressUpdate struct {
 }
 
 // A stale update keeps the stored position, but its completion still counts.
+// The lock on the user orders the write against account deletion.
 const saveProgressStatement = `
 	INSERT INTO lesson_progress AS stored (user_id, lesson_id, position_sec, completed, watched_at)
-	VALUES (?, ?, ?, ?, ?)
+	SELECT id, ?, ?, ?, ? FROM users WHERE id = ? AND deleted_at IS NULL FOR SHARE
 	ON CONFLICT (user_id, lesson_id) DO UPDATE SET
 		position_sec = CASE WHEN excluded.watched_at >= stored.watched_at THEN excluded.position_sec ELSE stored.position_sec END,
 		completed = stored.completed OR excluded.completed,
@@ -53,8 +54,8 @@ func (s *Service) SaveProgress(ctx context.Context, actor account.Actor, lessonI
 	}
 	durationSec := *lesson.Video.DurationSec
 	isCompleted := update.Completed || 100*update.PositionSec >= completionPercent*durationSec
-	err = s.DB.WithContext(ctx).
-		Exec(saveProgressStatement, actor.UserID, lessonID, min(update.PositionSec, durationSec), isCompleted, watchedAt).Error
+	positionSec := min(update.PositionSec, durationSec)
+	err = s.DB.WithContext(ctx).Exec(saveProgressStatement, lessonID, positionSec, isCompleted, watchedAt, actor.UserID).Error
 	if err != nil {
 		return fmt.Errorf("save progress: %w", err)
 	}

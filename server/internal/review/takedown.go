@@ -17,7 +17,7 @@ import (
 // TakeDownCourse unlists a course. Its buyers keep it.
 func (s *Service) TakeDownCourse(ctx context.Context, actor account.Actor, courseID uuid.UUID, reason string) error {
 	return s.applyRecord(ctx, actor, newTakedown(SubjectCourse, courseID, reason), func(tx *gorm.DB, record Record) (notice, error) {
-		offer, err := course.TakeDownCourse(tx, courseID, record.Reason, record.DecidedAt)
+		offer, err := course.TakeDownCourse(tx, courseID, record.Reason)
 		return notice{offer.InstructorID, notification.NewCourseUnlisted(courseID, offer.Title)}, err
 	})
 }
