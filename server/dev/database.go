@@ -40,9 +40,11 @@ func runDatabaseStatement(ctx context.Context, url, format string) error {
 	statement := fmt.Sprintf(format, pgx.Identifier{server.Database}.Sanitize())
 	server.Database = "postgres"
 	connection, err := pgx.ConnectConfig(ctx, server)
+	if refusal, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return fmt.Errorf("PostgreSQL refused the login (%s): create the role as README.md shows, or set DATABASE_URL", refusal.Message)
+	}
 	if err != nil {
-		return fmt.Errorf("cannot connect to PostgreSQL at %s:%d as %q: start it and create the role as README.md shows, or set DATABASE_URL",
-			server.Host, server.Port, server.User)
+		return fmt.Errorf("no PostgreSQL server answers at %s:%d: start it, or set DATABASE_URL", server.Host, server.Port)
 	}
 	if _, err = connection.Exec(ctx, statement); err != nil {
 		err = fmt.Errorf("%s: %w", statement, err)

@@ -76,14 +76,9 @@ func runServer(ctx context.Context, options flags) (err error) {
 		return err
 	}
 
-	loops := append([]app.Loop{process.NewAPILoop(listener, handler), process.RunWorker}, standIns.Loops...)
+	loops := []app.Loop{process.NewAPILoop(listener, handler), process.RunWorker, newCallbackLoop(standIns.Momo)}
 	if options.shouldSeed {
-		loops = append(loops, func(ctx context.Context) error {
-			if err := loadDemoData(ctx, process.App, standIns); ctx.Err() == nil {
-				return err
-			}
-			return nil
-		})
+		loops = append(loops, newDemoLoop(process.App))
 	}
 	slog.InfoContext(ctx, "dev server is listening", "url", settings.PublicURL)
 	return app.RunLoops(ctx, loops...)

@@ -7,12 +7,13 @@ import (
 	"errors"
 	"fmt"
 
+	"ensigo/server/internal/adapter/ffmpeg"
 	"ensigo/server/internal/app"
 	"ensigo/server/internal/config"
 )
 
 func prepareServices(ctx context.Context, settings config.Config, shouldReset bool) error {
-	if err := checkMediaPrerequisites(ctx); err != nil {
+	if err := ffmpeg.CheckInstallation(ctx); err != nil {
 		return err
 	}
 	if err := checkRedis(ctx, settings.RedisURL); err != nil {

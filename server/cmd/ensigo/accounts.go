@@ -37,6 +37,6 @@ func changePhone(ctx context.Context, process *app.Process, arguments []string) 
 	if err := process.Account.ChangePhone(ctx, arguments[0], arguments[1]); err != nil {
 		return err
 	}
-	fmt.Println("The account has the new number, and its sessions have ended. An instructor changes the payout number in the app.")
+	fmt.Println("The account has the new number, and its sessions have ended. Its payout number is unchanged.")
 	return nil
 }

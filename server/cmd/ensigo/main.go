@@ -17,12 +17,14 @@ const (
 	exitUsage   = 2
 )
 
+type commandFunc func(ctx context.Context, arguments []string) error
+
 type command struct {
 	name string
 	// parameters names the positional arguments, which are all required.
 	parameters []string
 	summary    string
-	run        func(ctx context.Context, arguments []string) error
+	run        commandFunc
 }
 
 func main() {

@@ -5,15 +5,13 @@ package main
 import (
 	"context"
 
-	"github.com/jonboulle/clockwork"
-
 	"ensigo/server/internal/adapter/ffmpeg"
 	"ensigo/server/internal/adapter/s3"
 	"ensigo/server/internal/app"
 	"ensigo/server/internal/config"
 )
 
-func newMediaGateways(config.Config, clockwork.Clock) (app.MediaGateways, error) {
+func newMediaGateways() (app.MediaGateways, error) {
 	settings, err := config.Parse[config.S3](nil)
 	if err != nil {
 		return app.MediaGateways{}, err

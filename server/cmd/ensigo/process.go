@@ -16,7 +16,7 @@ import (
 )
 
 // withProcess adapts run to a command that needs the whole application.
-func withProcess(run func(ctx context.Context, process *app.Process, arguments []string) error) func(context.Context, []string) error {
+func withProcess(run func(ctx context.Context, process *app.Process, arguments []string) error) commandFunc {
 	return func(ctx context.Context, arguments []string) (err error) {
 		process, err := openProcess(ctx)
 		if err != nil {
@@ -34,7 +34,7 @@ func withProcess(run func(ctx context.Context, process *app.Process, arguments [
 func openProcess(ctx context.Context) (*app.Process, error) {
 	clock := clockwork.NewRealClock()
 	settings, settingsError := config.Parse[config.Config](nil)
-	media, mediaError := newMediaGateways(settings, clock)
+	media, mediaError := newMediaGateways()
 	payments, paymentsError := newPaymentGateways(settings, clock)
 	messaging, messagingError := newMessagingGateways()
 	if err := errors.Join(settingsError, mediaError, paymentsError, messagingError); err != nil {

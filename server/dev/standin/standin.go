@@ -6,9 +6,14 @@ import (
 
 	"github.com/jonboulle/clockwork"
 
+	"ensigo/server/dev/fake"
+	"ensigo/server/internal/adapter/disk"
+	"ensigo/server/internal/adapter/ffmpeg"
 	"ensigo/server/internal/app"
 	"ensigo/server/internal/config"
 )
+
+const fakeMomoQueriesPerSec = 10_000
 
 // Options configures New.
 type Options struct {
@@ -17,24 +22,37 @@ type Options struct {
 	MediaDirectory string
 }
 
-// Set holds one stand-in for each gateway.
+// Set holds one stand-in for each external system.
 type Set struct {
-	MediaStandIns
-	PaymentStandIns
-	MessagingStandIns
+	Store *disk.Store
+	// Momo sends callbacks while its Run method runs, or when a test asks.
+	Momo *fake.MomoGateway
+	Sms  fake.SmsSender
+	Push fake.PushSender
+	Mail fake.MailSender
 
 	Gateways app.Gateways
-	// Routes serves what the stand-ins need beside the API. The caller mounts the API at "/".
+	// Routes serves the signed URLs of Store. The caller mounts the API at "/".
 	Routes *http.ServeMux
-	// Loops make the stand-ins act by themselves. The dev server runs them; a test steps a stand-in instead.
-	Loops []app.Loop
 }
 
 // New returns the stand-ins.
 func New(options Options) *Set {
-	set := &Set{Routes: http.NewServeMux()}
-	set.addMedia(options)
-	set.addPayments(options)
-	set.addMessaging()
-	return set
+	s := &Set{
+		Store: disk.NewStore(disk.Options{
+			Directory: options.MediaDirectory,
+			BaseURL:   options.Config.PublicURL,
+			Secret:    []byte(options.Config.URLSigningSecret),
+			Clock:     options.Clock,
+		}),
+		Momo:   fake.NewMomoGateway(options.Clock, options.Config.PublicURL),
+		Routes: http.NewServeMux(),
+	}
+	s.Routes.Handle(disk.RoutePrefix, s.Store)
+	s.Gateways = app.Gateways{
+		MediaGateways:     app.MediaGateways{Store: s.Store, Transcoder: ffmpeg.Transcoder{}},
+		PaymentGateways:   app.PaymentGateways{Momo: s.Momo, MomoQueriesPerSec: fakeMomoQueriesPerSec},
+		MessagingGateways: app.MessagingGateways{Sms: &s.Sms, Push: &s.Push, Mail: &s.Mail},
+	}
+	return s
 }

@@ -19,9 +19,9 @@ const (
 	ipv6SubscriberBits = 64
 )
 
-// authenticate refuses an invalid token also where a token is optional, so that the app learns
+// authenticateCaller refuses an invalid token also where a token is optional, so that the app learns
 // of an expired session instead of showing a buyer the anonymous view.
-func (s *Server) authenticate(c *gin.Context) {
+func (s *Server) authenticateCaller(c *gin.Context) {
 	current, header := getOperation(c), c.GetHeader("Authorization")
 	if !current.acceptsToken || (header == "" && current.allowsAnonymous) {
 		return

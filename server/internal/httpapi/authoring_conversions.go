@@ -87,11 +87,3 @@ func (s *Server) toRevisionLesson(lesson course.Lesson) contract.RevisionLesson 
 		BlockedReason: lesson.BlockedReason,
 	}
 }
-
-// mapOptional converts the value of an optional property, if it is present.
-func mapOptional[From, To any](value *From, convert func(From) To) *To {
-	if value == nil {
-		return nil
-	}
-	return new(convert(*value))
-}

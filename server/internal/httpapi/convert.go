@@ -11,6 +11,14 @@ func mapSlice[From, To any](values []From, convert func(From) To) []To {
 	return result
 }
 
+// mapOptional converts the value of an optional property, if it is present.
+func mapOptional[From, To any](value *From, convert func(From) To) *To {
+	if value == nil {
+		return nil
+	}
+	return new(convert(*value))
+}
+
 // convertStrings converts between slices of strings and of enum values.
 func convertStrings[To, From ~string](values []From) []To {
 	return mapSlice(values, func(value From) To { return To(value) })

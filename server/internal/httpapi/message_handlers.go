@@ -36,12 +36,13 @@ func toMessageInput(request contract.MessageRequest) question.MessageInput {
 }
 
 func (s *Server) toMessage(message question.Message) contract.Message {
-	result := contract.Message{
-		ID: message.ID, ThreadID: message.ThreadID, Sequence: message.Sequence, SenderID: message.SenderID,
-		Text: message.Text, SentAt: message.SentAt,
+	return contract.Message{
+		ID:       message.ID,
+		ThreadID: message.ThreadID,
+		Sequence: message.Sequence,
+		SenderID: message.SenderID,
+		Text:     message.Text,
+		Photo:    mapOptional(message.Photo, s.convertPhoto),
+		SentAt:   message.SentAt,
 	}
-	if message.Photo != nil {
-		result.Photo = new(s.convertPhoto(*message.Photo))
-	}
-	return result
 }

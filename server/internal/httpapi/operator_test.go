@@ -58,7 +58,7 @@ func TestPhoneChangeKeepsTheLibrary(t *testing.T) {
 	assert.Len(t, apitest.Decode[contract.LibraryCoursePage](server.SignIn(signInPhone).Get("/library"), http.StatusOK).Items, 1)
 }
 
-func TestPhoneChangeCutsOffTheLostSIM(t *testing.T) {
+func TestPhoneChangeEndsTheAccessOfTheOldNumber(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateLearner()

@@ -33,14 +33,25 @@ func TestCostlyOperationsAreRateLimited(t *testing.T) {
 	}
 }
 
-func TestSearchLimitAppliesToOneUserAndNotToBrowsing(t *testing.T) {
-	t.Parallel()
+// createUserAtSearchLimit returns a user whose latest search was refused.
+func createUserAtSearchLimit(t *testing.T) (*apitest.Server, apitest.User) {
 	server := apitest.NewServer(t, apitest.Settings{"SEARCHES_PER_MINUTE": "1"})
 	user := server.CreateLearner()
-
 	user.Get("/courses?query=pigs").RequireStatus(http.StatusOK)
+	user.Get("/courses?query=pigs").RequireError(http.StatusTooManyRequests, contract.ErrorCodeRateLimited)
+	return server, user
+}
 
-	user.Get("/courses?query=pigs").RequireStatus(http.StatusTooManyRequests)
+func TestSearchLimitDoesNotApplyToBrowsing(t *testing.T) {
+	t.Parallel()
+	_, user := createUserAtSearchLimit(t)
+
 	user.Get("/courses").RequireStatus(http.StatusOK)
+}
+
+func TestSearchLimitOfOneUserDoesNotApplyToAnother(t *testing.T) {
+	t.Parallel()
+	server, _ := createUserAtSearchLimit(t)
+
 	server.CreateLearner().Get("/courses?query=pigs").RequireStatus(http.StatusOK)
 }

@@ -17,7 +17,14 @@ import (
 	"ensigo/server/internal/apperror"
 	"ensigo/server/internal/config"
 	"ensigo/server/internal/contract"
+	"ensigo/server/internal/course"
 	"ensigo/server/internal/deletion"
+	"ensigo/server/internal/instructor"
+	"ensigo/server/internal/notification"
+	"ensigo/server/internal/playback"
+	"ensigo/server/internal/question"
+	"ensigo/server/internal/realtime"
+	"ensigo/server/internal/review"
 )
 
 // minCompressedSize is the body size, in bytes, under which gzip saves less than its header costs.
@@ -27,12 +34,17 @@ var compressedContentTypes = []string{"application/json", "application/vnd.apple
 
 // Services are the domain services that handlers call.
 type Services struct {
-	Account  *account.Service
-	Deletion *deletion.Service
+	Notifications *notification.Service
+	Account       *account.Service
+	Instructor    *instructor.Service
+	Course        *course.Service
+	Playback      *playback.Service
+	Question      *question.Service
+	Review        *review.Service
+	Deletion      *deletion.Service
+	Events        *realtime.Hub
 	MediaServices
-	CourseServices
 	PaymentServices
-	MessagingServices
 }
 
 // Options configures NewHandler.
@@ -78,9 +90,9 @@ func NewHandler(options Options) (http.Handler, error) {
 	plainRoutes := router.Group("", func(c *gin.Context) { limitBody(c, maxJSONBodySize) })
 	RegisterHealthRoutes(plainRoutes, options.DB)
 	server.registerMediaRoutes(plainRoutes)
-	server.registerCourseRoutes(plainRoutes)
 	server.registerPaymentRoutes(plainRoutes)
-	server.registerMessagingRoutes(plainRoutes)
+	plainRoutes.GET(sharePathPrefix+":id", server.serveSharePage)
+	plainRoutes.GET(api.BasePath+"/events", server.serveEventSocket)
 
 	compress, err := gzhttp.NewWrapper(
 		gzhttp.MinSize(minCompressedSize), gzhttp.ContentTypes(compressedContentTypes), gzhttp.EnableZstd(false))
@@ -96,7 +108,7 @@ func (s *Server) registerContractRoutes(router *gin.Engine) error {
 		return err
 	}
 	group := router.Group(api.BasePath,
-		operations.prepareRequest, s.authenticate, s.newRateLimiter(), validateRequest, respondConditionally)
+		operations.prepareRequest, s.authenticateCaller, s.newRateLimiter(), validateRequest, respondConditionally)
 	handler := contract.NewStrictHandlerWithOptions(s, []contract.StrictMiddlewareFunc{detachContext}, contract.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
 		HandlerErrorFunc:         writeError,

@@ -95,17 +95,26 @@ func TestPushTokenMovesToTheLatestSession(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{latest.ID}, listPushTokenOwners(server))
 }
 
-func TestPushTokenEndsWithItsSessionOrOnRequest(t *testing.T) {
+func TestPushTokenEndsWithItsSession(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	for _, path := range []string{"/auth/sessions/current", "/auth/sessions/current/push-token"} {
-		user := server.CreateLearner()
-		attachPushToken(user)
+	user := server.CreateLearner()
+	attachPushToken(user)
 
-		user.Delete(path).RequireStatus(http.StatusNoContent)
+	user.Delete("/auth/sessions/current").RequireStatus(http.StatusNoContent)
 
-		assert.Empty(t, listPushTokenOwners(server), path)
-	}
+	assert.Empty(t, listPushTokenOwners(server))
+}
+
+func TestPushTokenIsRemovedOnRequest(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := server.CreateLearner()
+	attachPushToken(user)
+
+	user.Delete("/auth/sessions/current/push-token").RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, listPushTokenOwners(server))
 }
 
 func TestCleanupDeletesOnlyExpiredAccountRows(t *testing.T) {

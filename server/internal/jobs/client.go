@@ -56,12 +56,12 @@ func (c *Client) Register(definitions []task.Definition) {
 
 // Enqueue implements task.Enqueuer.
 func (c *Client) Enqueue(ctx context.Context, taskType task.Type, id uuid.UUID) {
-	if err := c.enqueue(ctx, taskType, id); err != nil {
+	if err := c.enqueueTask(ctx, taskType, id); err != nil {
 		slog.WarnContext(ctx, "enqueue failed; the next scan retries", "taskType", taskType, "id", id, "error", err)
 	}
 }
 
-func (c *Client) enqueue(ctx context.Context, taskType task.Type, id uuid.UUID) error {
+func (c *Client) enqueueTask(ctx context.Context, taskType task.Type, id uuid.UUID) error {
 	definition, found := c.definitions[taskType]
 	if !found {
 		return fmt.Errorf("task type %q is not registered", taskType)

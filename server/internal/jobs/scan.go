@@ -13,7 +13,7 @@ import (
 // ScanAll enqueues the due rows of every task type, without waiting for the next interval.
 func (c *Client) ScanAll(ctx context.Context) {
 	for _, definition := range c.definitions {
-		c.scan(ctx, definition)
+		c.runScan(ctx, definition)
 	}
 }
 
@@ -22,7 +22,7 @@ func (c *Client) scanPeriodically(ctx context.Context, definition task.Definitio
 	ticker := time.NewTicker(definition.ScanInterval)
 	defer ticker.Stop()
 	for {
-		c.scan(ctx, definition)
+		c.runScan(ctx, definition)
 		select {
 		case <-ctx.Done():
 			return
@@ -31,7 +31,7 @@ func (c *Client) scanPeriodically(ctx context.Context, definition task.Definitio
 	}
 }
 
-func (c *Client) scan(ctx context.Context, definition task.Definition) {
+func (c *Client) runScan(ctx context.Context, definition task.Definition) {
 	if err := c.enqueueDueRows(ctx, definition); err != nil && ctx.Err() == nil {
 		slog.ErrorContext(ctx, "scan failed", "taskType", definition.Type, "error", err)
 	}
@@ -43,7 +43,7 @@ func (c *Client) enqueueDueRows(ctx context.Context, definition task.Definition)
 		return err
 	}
 	for _, id := range ids {
-		if err := c.enqueue(ctx, definition.Type, id); err != nil {
+		if err := c.enqueueTask(ctx, definition.Type, id); err != nil {
 			return err
 		}
 	}

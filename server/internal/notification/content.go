@@ -80,7 +80,7 @@ func NewApplicationRejected() Content {
 	return Content{Kind: KindApplicationRejected}
 }
 
-// NewCourseApproved tells an author that a revision is published.
+// NewCourseApproved tells an author that a revision is live. Its course may still be unlisted.
 func NewCourseApproved(courseID uuid.UUID, courseTitle string) Content {
 	return Content{KindCourseApproved, &courseID, Parameters{Title: courseTitle}}
 }

@@ -42,7 +42,7 @@ type recipient struct {
 // ListTasks returns the background tasks of this package.
 func (s *Service) ListTasks() []task.Definition {
 	return []task.Definition{
-		{Type: TaskDeliver, Run: s.deliver, ListDueIDs: s.listDueIDs, ScanInterval: deliveryScanInterval, Timeout: deliveryTimeout},
+		{Type: TaskDeliver, Run: s.deliverNotification, ListDueIDs: s.listDueIDs, ScanInterval: deliveryScanInterval, Timeout: deliveryTimeout},
 		task.NewSweep(TaskCheckReceipts, receiptScanInterval, s.checkReceipts),
 	}
 }
@@ -55,12 +55,12 @@ func (s *Service) listDueIDs(ctx context.Context) ([]uuid.UUID, error) {
 	return ids, err
 }
 
-func (s *Service) deliver(ctx context.Context, id uuid.UUID) error {
-	notification, isClaimed, err := s.claim(ctx, id)
+func (s *Service) deliverNotification(ctx context.Context, id uuid.UUID) error {
+	notification, isClaimed, err := s.claimAttempt(ctx, id)
 	if err != nil || !isClaimed {
 		return err
 	}
-	if err := s.send(ctx, notification); err != nil {
+	if err := s.sendNotification(ctx, notification); err != nil {
 		if notification.AttemptCount < maxAttemptCount {
 			return fmt.Errorf("send %s notification, attempt %d: %w", notification.Kind, notification.AttemptCount, err)
 		}
@@ -69,8 +69,8 @@ func (s *Service) deliver(ctx context.Context, id uuid.UUID) error {
 	return s.DB.WithContext(ctx).Delete(&notification).Error
 }
 
-// claim schedules the next attempt before this one starts, so that only one worker sends a due row.
-func (s *Service) claim(ctx context.Context, id uuid.UUID) (notification Notification, isClaimed bool, err error) {
+// claimAttempt schedules the next attempt before this one starts, so that only one worker sends a due row.
+func (s *Service) claimAttempt(ctx context.Context, id uuid.UUID) (notification Notification, isClaimed bool, err error) {
 	now := database.GetTimestamp(s.Clock)
 	result := s.DB.WithContext(ctx).Raw(`
 		UPDATE notifications
@@ -81,7 +81,7 @@ func (s *Service) claim(ctx context.Context, id uuid.UUID) (notification Notific
 	return notification, result.RowsAffected == 1, result.Error
 }
 
-func (s *Service) send(ctx context.Context, notification Notification) error {
+func (s *Service) sendNotification(ctx context.Context, notification Notification) error {
 	var user recipient
 	if err := s.DB.WithContext(ctx).Table("users").Select("phone, language").Take(&user, "id = ?", notification.UserID).Error; err != nil {
 		return fmt.Errorf("find recipient: %w", err)

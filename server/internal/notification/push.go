@@ -108,7 +108,7 @@ func (s *Service) checkReceipts(ctx context.Context) error {
 	}
 	for ticketID, receipt := range receipts {
 		if receipt.Status == PushFailed {
-			slog.WarnContext(ctx, "push was not delivered", "error_code", receipt.ErrorCode)
+			slog.WarnContext(ctx, "push was not delivered", "errorCode", receipt.ErrorCode)
 		}
 		if receipt.Status == PushTokenInvalid {
 			if err := s.removeToken(ctx, tokensByTicketID[ticketID]); err != nil {
