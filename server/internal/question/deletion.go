@@ -8,11 +8,18 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ensigo/server/internal/media"
 )
 
 // DeleteUserData deletes the threads that userID asked and the messages that they sent, and closes
 // the threads that they taught. Call it after locking the user's row and before deleting their photos.
 func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
+	// The instructor's photos are not the user's media, so the cleanup task would keep them for media.RetentionPeriod.
+	photoIDs := tx.Table("messages").Select("photo_id").Where("thread_id IN (SELECT id FROM threads WHERE learner_id = ?)", userID)
+	if err := media.DiscardPhotos(tx, photoIDs); err != nil {
+		return err
+	}
 	for _, statement := range []string{
 		`DELETE FROM threads WHERE learner_id = @user`,
 		`UPDATE threads SET status = 'closed', closed_at = coalesce(closed_at, @now), learner_read_sequence = last_sequence
