@@ -53,7 +53,7 @@ var courseTransitions = []struct {
 type courseDriver struct {
 	apitest.Course
 	reviewer apitest.User
-	// submissionID is the latest submission that the reviewer has seen.
+	// submissionID is the latest submission that the reviewer has seen, or an unknown one before the first.
 	submissionID uuid.UUID
 }
 
@@ -66,7 +66,7 @@ func TestCourseStateTransitions(t *testing.T) {
 			author, reviewer := server.CreateInstructor(), server.CreateReviewer()
 
 			for index, expected := range strings.Fields(transition.expected) {
-				driver := &courseDriver{Course: server.CreateDraft(author), reviewer: reviewer}
+				driver := &courseDriver{Course: server.CreateDraft(author), reviewer: reviewer, submissionID: uuid.New()}
 				for operation := range strings.FieldsSeq(transition.setup) {
 					driver.applyOperation(operation)
 				}
