@@ -4,7 +4,8 @@ import type { Clip } from '../services/playbackController';
 import { getLessonPlayback, getShortPlayback, getVideoPlayback } from './generated';
 import { queryClient } from './queryClient';
 
-const EXPIRY_MARGIN_MS = 60_000;
+// A URL is valid for an hour. Its age is used, not `expiresAt`, because phone clocks are often hours off.
+const URL_REUSE_DURATION_MS = 59 * 60_000;
 const PLAYBACK_REQUESTS = { lesson: getLessonPlayback, short: getShortPlayback, video: getVideoPlayback };
 
 export function createClip(
@@ -16,10 +17,7 @@ export function createClip(
     queryClient.fetchQuery({
       queryKey: ['playback', kind, id],
       queryFn: () => PLAYBACK_REQUESTS[kind](id),
-      staleTime: ({ state }) =>
-        isRenewal || !state.data
-          ? 0
-          : Math.max(0, Date.parse(state.data.expiresAt) - EXPIRY_MARGIN_MS - state.dataUpdatedAt),
+      staleTime: isRenewal ? 0 : URL_REUSE_DURATION_MS,
       networkMode: 'always',
       meta: { persist: kind === 'lesson' },
     });
