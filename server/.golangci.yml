@@ -4,10 +4,13 @@ run:
   build-tags: [integration]
 
 formatters:
-  enable: [gofmt, goimports]
+  enable: [gofmt, goimports, golines]
   settings:
     goimports:
       local-prefixes: [ensigo/server]
+    golines:
+      max-len: 130
+      reformat-tags: false
 
 linters:
   default: standard

@@ -41,7 +41,8 @@ func runDatabaseStatement(ctx context.Context, url, format string) error {
 	server.Database = "postgres"
 	connection, err := pgx.ConnectConfig(ctx, server)
 	if refusal, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return fmt.Errorf("PostgreSQL refused the login (%s): create the role as README.md shows, or set DATABASE_URL", refusal.Message)
+		return fmt.Errorf("PostgreSQL refused the login (%s): create the role as README.md shows, or set DATABASE_URL",
+			refusal.Message)
 	}
 	if err != nil {
 		return fmt.Errorf("no PostgreSQL server answers at %s:%d: start it, or set DATABASE_URL", server.Host, server.Port)

@@ -37,7 +37,14 @@ func newHandler(process *app.Process, standIns *standin.Set, clock *offsetClock)
 
 	return cors.New(cors.Options{
 		AllowedOrigins: []string{"*"},
-		AllowedMethods: []string{http.MethodGet, http.MethodHead, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+		AllowedMethods: []string{
+			http.MethodGet,
+			http.MethodHead,
+			http.MethodPost,
+			http.MethodPut,
+			http.MethodPatch,
+			http.MethodDelete,
+		},
 		AllowedHeaders: []string{"*"},
 		ExposedHeaders: []string{"*"},
 		MaxAge:         preflightLifetimeSec,

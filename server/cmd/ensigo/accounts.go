@@ -11,9 +11,24 @@ import (
 
 func listAccountCommands() []command {
 	return []command{
-		{name: "grant-reviewer", parameters: []string{"PHONE"}, summary: "Make a user a reviewer", run: withProcess(grantReviewer)},
-		{name: "revoke-reviewer", parameters: []string{"PHONE"}, summary: "Make a reviewer a learner", run: withProcess(revokeReviewer)},
-		{name: "change-phone", parameters: []string{"OLD", "NEW"}, summary: "Move an account to a new number", run: withProcess(changePhone)},
+		{
+			name:       "grant-reviewer",
+			parameters: []string{"PHONE"},
+			summary:    "Make a user a reviewer",
+			run:        withProcess(grantReviewer),
+		},
+		{
+			name:       "revoke-reviewer",
+			parameters: []string{"PHONE"},
+			summary:    "Make a reviewer a learner",
+			run:        withProcess(revokeReviewer),
+		},
+		{
+			name:       "change-phone",
+			parameters: []string{"OLD", "NEW"},
+			summary:    "Move an account to a new number",
+			run:        withProcess(changePhone),
+		},
 	}
 }
 

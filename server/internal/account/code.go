@@ -39,7 +39,9 @@ type oneTimeCode struct {
 }
 
 // generateCode returns a random code and the row that stores its hash.
-func (s *Service) generateCode(phoneNumber string, purpose notification.CodePurpose, clientIP string) (oneTimeCode, string, error) {
+func (s *Service) generateCode(
+	phoneNumber string, purpose notification.CodePurpose, clientIP string,
+) (oneTimeCode, string, error) {
 	value, err := rand.Int(rand.Reader, big.NewInt(codeValueCount))
 	if err != nil {
 		return oneTimeCode{}, "", fmt.Errorf("generate code: %w", err)

@@ -50,7 +50,9 @@ func (s *Service) SendPayoutNumberCode(ctx context.Context, actor Actor, clientI
 	return s.sendCode(ctx, user.Phone, notification.PurposePayoutNumber, user.Language, clientIP)
 }
 
-func (s *Service) sendCode(ctx context.Context, phoneNumber string, purpose notification.CodePurpose, language, clientIP string) error {
+func (s *Service) sendCode(
+	ctx context.Context, phoneNumber string, purpose notification.CodePurpose, language, clientIP string,
+) error {
 	row, code, err := s.generateCode(phoneNumber, purpose, clientIP)
 	if err != nil {
 		return err

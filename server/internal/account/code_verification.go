@@ -30,7 +30,9 @@ type codeAttempt struct {
 
 // VerifyPayoutNumberCode redeems a code of SendPayoutNumberCode, and runs apply in the same
 // transaction. If apply fails, the code stays valid.
-func (s *Service) VerifyPayoutNumberCode(ctx context.Context, actor Actor, codeInput string, apply func(tx *gorm.DB) error) error {
+func (s *Service) VerifyPayoutNumberCode(
+	ctx context.Context, actor Actor, codeInput string, apply func(tx *gorm.DB) error,
+) error {
 	user, err := FindUser(s.DB.WithContext(ctx), actor.UserID)
 	if err != nil {
 		return err

@@ -64,7 +64,8 @@ func (s Socket) RequireClose(expectedCode int) {
 	s.t.Helper()
 	for {
 		if _, _, err := s.ReadMessage(); err != nil {
-			require.True(s.t, websocket.IsCloseError(err, expectedCode), "expected close code %d, actual error %v", expectedCode, err)
+			require.True(s.t, websocket.IsCloseError(err, expectedCode), "expected close code %d, actual error %v", expectedCode,
+				err)
 			return
 		}
 	}

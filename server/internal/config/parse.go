@@ -17,7 +17,8 @@ import (
 func Parse[T any](environment map[string]string) (T, error) {
 	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
 	if parseError, ok := errors.AsType[env.ParseError](err); ok {
-		return settings, fmt.Errorf("environment variable %s: %w", findVariableName(reflect.TypeFor[T](), parseError.Name), parseError.Err)
+		name := findVariableName(reflect.TypeFor[T](), parseError.Name)
+		return settings, fmt.Errorf("environment variable %s: %w", name, parseError.Err)
 	}
 	if err != nil {
 		return settings, err

@@ -72,7 +72,8 @@ func (s *Service) ListCourses(
 			query = query.Where("(e.published_at, e.course_id) < (?, ?)", key.Time, key.ID)
 		}
 		var rows []Summary
-		err := query.Order("e.published_at DESC, e.course_id DESC").Limit(request.GetQueryLimit() - len(summaries)).Find(&rows).Error
+		err := query.Order("e.published_at DESC, e.course_id DESC").
+			Limit(request.GetQueryLimit() - len(summaries)).Find(&rows).Error
 		if err != nil {
 			return pagination.Page[Summary]{}, fmt.Errorf("find catalog entries: %w", err)
 		}

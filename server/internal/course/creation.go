@@ -42,7 +42,8 @@ func (s *Service) CreateCourse(ctx context.Context, actor account.Actor, courseI
 
 // insertCourse does nothing if courseID is taken.
 func insertCourse(tx *gorm.DB, application instructor.Application, courseID uuid.UUID, details Details) error {
-	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&Course{ID: courseID, InstructorID: application.UserID, Version: 1})
+	result := tx.Clauses(clause.OnConflict{DoNothing: true}).
+		Create(&Course{ID: courseID, InstructorID: application.UserID, Version: 1})
 	if result.Error != nil {
 		return fmt.Errorf("create course: %w", result.Error)
 	}

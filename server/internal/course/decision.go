@@ -74,7 +74,8 @@ func ReturnToDraft(tx *gorm.DB, courseID uuid.UUID) error {
 	if _, err := lockCourse(tx, courseID); err != nil {
 		return err
 	}
-	err := tx.Model(&Revision{}).Where("course_id = ? AND status <> ?", courseID, RevisionApproved).Update("status", RevisionDraft).Error
+	err := tx.Model(&Revision{}).Where("course_id = ? AND status <> ?", courseID, RevisionApproved).
+		Update("status", RevisionDraft).Error
 	if err != nil {
 		return fmt.Errorf("return revision to draft: %w", err)
 	}

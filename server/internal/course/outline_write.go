@@ -43,7 +43,8 @@ func replaceOutline(tx *gorm.DB, revision Revision, modules []ModuleDraft) error
 	for position, module := range modules {
 		moduleRows = append(moduleRows, revisionModule{revision.ID, module.ID, position, module.Title})
 		for _, lesson := range module.Lessons {
-			lessonRows = append(lessonRows, revisionLesson{revision.ID, lesson.ID, module.ID, len(lessonRows), lesson.Title, lesson.VideoID})
+			lessonRows = append(lessonRows,
+				revisionLesson{revision.ID, lesson.ID, module.ID, len(lessonRows), lesson.Title, lesson.VideoID})
 		}
 	}
 

@@ -59,7 +59,8 @@ func listSearchTiers(db *gorm.DB, query string) ([]clause.Expr, error) {
 		gorm.Expr("e.search_vector @@ ?::tsquery AND NOT e.headline_vector @@ ?::tsquery", everyWord, everyWord),
 	}
 	if len(wordQueries) > 1 {
-		tiers = append(tiers, gorm.Expr("e.search_vector @@ ?::tsquery AND NOT e.search_vector @@ ?::tsquery", anyWord, everyWord))
+		tiers = append(tiers,
+			gorm.Expr("e.search_vector @@ ?::tsquery AND NOT e.search_vector @@ ?::tsquery", anyWord, everyWord))
 	}
 	return tiers, nil
 }

@@ -29,7 +29,8 @@ func newStatementLogger() statementLogger {
 func (statementLogger) Trace(ctx context.Context, start time.Time, describe func() (string, int64), _ error) {
 	if elapsed := time.Since(start); elapsed >= slowStatementThreshold {
 		statement, rowCount := describe()
-		slog.WarnContext(ctx, "slow SQL statement", "statement", statement, "rowCount", rowCount, "durationMs", elapsed.Milliseconds())
+		slog.WarnContext(ctx, "slow SQL statement",
+			"statement", statement, "rowCount", rowCount, "durationMs", elapsed.Milliseconds())
 	}
 }
 

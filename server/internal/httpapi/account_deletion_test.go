@@ -30,7 +30,8 @@ func listTablesContaining(server *apitest.Server, text string) []string {
 	require.NoError(server.T, server.DB.Raw("SELECT tablename FROM pg_tables WHERE schemaname = 'public'").Scan(&tables).Error)
 	for _, table := range tables {
 		var rowCount int64
-		require.NoError(server.T, server.DB.Table(table+" AS entry").Where("entry::text ILIKE ?", "%"+text+"%").Count(&rowCount).Error)
+		require.NoError(server.T,
+			server.DB.Table(table+" AS entry").Where("entry::text ILIKE ?", "%"+text+"%").Count(&rowCount).Error)
 		if rowCount > 0 {
 			matches = append(matches, table)
 		}
@@ -61,10 +62,13 @@ func createUserWithEveryKindOfData(server *apitest.Server) (apitest.User, []stri
 
 	bought := server.PublishCourse(server.CreateInstructor())
 	server.BuyCourse(user, bought.ID)
-	user.Put("/lessons/"+bought.Lessons[0].ID.String()+"/progress", contract.ProgressRequest{PositionSec: 5}).RequireStatus(http.StatusNoContent)
+	user.Put("/lessons/"+bought.Lessons[0].ID.String()+"/progress", contract.ProgressRequest{PositionSec: 5}).
+		RequireStatus(http.StatusNoContent)
 	question := apitest.NewThreadRequest(bought.ID)
-	question.Message.Text, question.Message.PhotoID = "I am "+deletedUserName, uploadPersonalPhoto(server, user, media.PurposeMessage)
-	bought.Author.SendMessage(apitest.Decode[contract.Thread](user.Post("/threads", question), http.StatusCreated), "Hello "+deletedUserName)
+	question.Message.Text = "I am " + deletedUserName
+	question.Message.PhotoID = uploadPersonalPhoto(server, user, media.PurposeMessage)
+	bought.Author.SendMessage(apitest.Decode[contract.Thread](user.Post("/threads", question), http.StatusCreated),
+		"Hello "+deletedUserName)
 
 	form := apitest.NewApplicationRequest()
 	form.Bio, form.MomoNumber = deletedUserName+" keeps goats.", "+256782987654"
@@ -112,7 +116,8 @@ func TestDeletionLeavesNoPersonalDataInAnyTableOrTheMediaStore(t *testing.T) {
 	assert.Empty(t, listStoredFiles(server))
 	// What still names the empty user row is the accounting and review record, and what buyers keep.
 	assert.Subset(t, []string{
-		"users", "purchases", "entitlements", "earnings", "transfers", "closed_accounts", "courses", "videos", "threads", "review_decisions",
+		"users", "purchases", "entitlements", "earnings", "transfers", "closed_accounts",
+		"courses", "videos", "threads", "review_decisions",
 	}, listTablesContaining(server, user.ID.String()))
 	server.RequireConsistentLedger()
 }

@@ -9,7 +9,9 @@ import (
 	"ensigo/server/internal/contract"
 )
 
-func (s *Server) GetClientConfig(context.Context, contract.GetClientConfigRequestObject) (contract.GetClientConfigResponseObject, error) {
+func (s *Server) GetClientConfig(
+	context.Context, contract.GetClientConfigRequestObject,
+) (contract.GetClientConfigResponseObject, error) {
 	client := s.config.Client
 	return contract.GetClientConfig200JSONResponse{
 		MinimumAppVersion: client.MinimumAppVersion,
@@ -19,7 +21,9 @@ func (s *Server) GetClientConfig(context.Context, contract.GetClientConfigReques
 	}, nil
 }
 
-func (s *Server) CreateSignInCode(ctx context.Context, request contract.CreateSignInCodeRequestObject) (contract.CreateSignInCodeResponseObject, error) {
+func (s *Server) CreateSignInCode(
+	ctx context.Context, request contract.CreateSignInCodeRequestObject,
+) (contract.CreateSignInCodeResponseObject, error) {
 	body := request.Body
 	if err := s.services.Account.SendSignInCode(ctx, body.Phone, string(getOrZero(body.Language)), getClientIP(ctx)); err != nil {
 		return nil, err
@@ -27,7 +31,9 @@ func (s *Server) CreateSignInCode(ctx context.Context, request contract.CreateSi
 	return contract.CreateSignInCode202JSONResponse{ResendAfterSec: int(account.ResendInterval.Seconds())}, nil
 }
 
-func (s *Server) CreateSession(ctx context.Context, request contract.CreateSessionRequestObject) (contract.CreateSessionResponseObject, error) {
+func (s *Server) CreateSession(
+	ctx context.Context, request contract.CreateSessionRequestObject,
+) (contract.CreateSessionResponseObject, error) {
 	body := request.Body
 	signIn, err := s.services.Account.CreateSession(ctx, body.Phone, body.Code, string(getOrZero(body.Language)))
 	if err != nil {
@@ -36,14 +42,20 @@ func (s *Server) CreateSession(ctx context.Context, request contract.CreateSessi
 	return contract.CreateSession201JSONResponse{Token: signIn.Token, User: toUser(signIn.Profile)}, nil
 }
 
-func (s *Server) DeleteSession(ctx context.Context, _ contract.DeleteSessionRequestObject) (contract.DeleteSessionResponseObject, error) {
+func (s *Server) DeleteSession(
+	ctx context.Context, _ contract.DeleteSessionRequestObject,
+) (contract.DeleteSessionResponseObject, error) {
 	return contract.DeleteSession204Response{}, s.services.Account.DeleteSession(ctx, getActor(ctx))
 }
 
-func (s *Server) SetPushToken(ctx context.Context, request contract.SetPushTokenRequestObject) (contract.SetPushTokenResponseObject, error) {
+func (s *Server) SetPushToken(
+	ctx context.Context, request contract.SetPushTokenRequestObject,
+) (contract.SetPushTokenResponseObject, error) {
 	return contract.SetPushToken204Response{}, s.services.Account.SetPushToken(ctx, getActor(ctx), request.Body.Token)
 }
 
-func (s *Server) DeletePushToken(ctx context.Context, _ contract.DeletePushTokenRequestObject) (contract.DeletePushTokenResponseObject, error) {
+func (s *Server) DeletePushToken(
+	ctx context.Context, _ contract.DeletePushTokenRequestObject,
+) (contract.DeletePushTokenResponseObject, error) {
 	return contract.DeletePushToken204Response{}, s.services.Account.DeletePushToken(ctx, getActor(ctx))
 }

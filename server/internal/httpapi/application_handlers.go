@@ -10,7 +10,9 @@ import (
 	"ensigo/server/internal/instructor"
 )
 
-func (s *Server) GetApplication(ctx context.Context, _ contract.GetApplicationRequestObject) (contract.GetApplicationResponseObject, error) {
+func (s *Server) GetApplication(
+	ctx context.Context, _ contract.GetApplicationRequestObject,
+) (contract.GetApplicationResponseObject, error) {
 	application, err := s.services.Instructor.GetApplication(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
@@ -18,7 +20,9 @@ func (s *Server) GetApplication(ctx context.Context, _ contract.GetApplicationRe
 	return contract.GetApplication200JSONResponse(s.toApplication(application)), nil
 }
 
-func (s *Server) SubmitApplication(ctx context.Context, request contract.SubmitApplicationRequestObject) (contract.SubmitApplicationResponseObject, error) {
+func (s *Server) SubmitApplication(
+	ctx context.Context, request contract.SubmitApplicationRequestObject,
+) (contract.SubmitApplicationResponseObject, error) {
 	body := request.Body
 	application, err := s.services.Instructor.SubmitApplication(ctx, getActor(ctx), instructor.Form{
 		Bio:          body.Bio,
@@ -35,14 +39,18 @@ func (s *Server) SubmitApplication(ctx context.Context, request contract.SubmitA
 	return contract.SubmitApplication200JSONResponse(s.toApplication(application)), nil
 }
 
-func (s *Server) CreatePayoutNumberCode(ctx context.Context, _ contract.CreatePayoutNumberCodeRequestObject) (contract.CreatePayoutNumberCodeResponseObject, error) {
+func (s *Server) CreatePayoutNumberCode(
+	ctx context.Context, _ contract.CreatePayoutNumberCodeRequestObject,
+) (contract.CreatePayoutNumberCodeResponseObject, error) {
 	if err := s.services.Instructor.SendPayoutNumberCode(ctx, getActor(ctx), getClientIP(ctx)); err != nil {
 		return nil, err
 	}
 	return contract.CreatePayoutNumberCode202JSONResponse{ResendAfterSec: int(account.ResendInterval.Seconds())}, nil
 }
 
-func (s *Server) ChangePayoutNumber(ctx context.Context, request contract.ChangePayoutNumberRequestObject) (contract.ChangePayoutNumberResponseObject, error) {
+func (s *Server) ChangePayoutNumber(
+	ctx context.Context, request contract.ChangePayoutNumberRequestObject,
+) (contract.ChangePayoutNumberResponseObject, error) {
 	body := request.Body
 	change := instructor.PayoutNumberChange{Code: body.Code, MomoNumber: body.MomoNumber, MomoNetwork: string(body.MomoNetwork)}
 	application, err := s.services.Instructor.ChangePayoutNumber(ctx, getActor(ctx), change)

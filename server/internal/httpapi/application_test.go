@@ -87,7 +87,10 @@ func TestResubmittedApplicationIsPendingAndKeepsItsFirstCourse(t *testing.T) {
 	firstCourse := server.CreateDraft(applicant)
 	rejectOldestApplication(server.CreateReviewer(), "Say more.")
 
-	actual := apitest.Decode[contract.Application](applicant.Put("/instructor/application", apitest.NewApplicationRequest()), http.StatusOK)
+	actual := apitest.Decode[contract.Application](
+		applicant.Put("/instructor/application", apitest.NewApplicationRequest()),
+		http.StatusOK,
+	)
 
 	assert.Equal(t, contract.ApplicationStatusPending, actual.Status)
 	assert.Nil(t, actual.Reason)
@@ -98,7 +101,8 @@ func TestReviewerCannotApplyToTeach(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.CreateReviewer().Put("/instructor/application", apitest.NewApplicationRequest()).RequireError(http.StatusForbidden, contract.ErrorCodeReviewerCannotTeach)
+	server.CreateReviewer().Put("/instructor/application", apitest.NewApplicationRequest()).
+		RequireError(http.StatusForbidden, contract.ErrorCodeReviewerCannotTeach)
 }
 
 func TestApplicationNeedsACompleteProfile(t *testing.T) {
@@ -106,7 +110,8 @@ func TestApplicationNeedsACompleteProfile(t *testing.T) {
 	server := apitest.NewServer(t)
 	user := server.SignIn(server.GeneratePhone())
 
-	user.Put("/instructor/application", apitest.NewApplicationRequest()).RequireError(http.StatusConflict, contract.ErrorCodeProfileIncomplete)
+	user.Put("/instructor/application", apitest.NewApplicationRequest()).
+		RequireError(http.StatusConflict, contract.ErrorCodeProfileIncomplete)
 }
 
 func TestApplicationRefusesAnotherUsersPhoto(t *testing.T) {

@@ -8,11 +8,16 @@ import (
 )
 
 func fromCourseDraft(draft contract.CourseDraft) course.Draft {
-	return course.Draft{BaseVersion: draft.BaseVersion, Details: fromCourseDetails(draft.Details), Modules: mapSlice(draft.Modules, fromModuleDraft)}
+	return course.Draft{
+		BaseVersion: draft.BaseVersion,
+		Details:     fromCourseDetails(draft.Details),
+		Modules:     mapSlice(draft.Modules, fromModuleDraft),
+	}
 }
 
 func fromModuleDraft(module contract.ModuleDraft) course.ModuleDraft {
-	lessons := mapSlice(module.Lessons, func(lesson contract.LessonDraft) course.LessonDraft { return course.LessonDraft(lesson) })
+	lessons := mapSlice(module.Lessons,
+		func(lesson contract.LessonDraft) course.LessonDraft { return course.LessonDraft(lesson) })
 	return course.ModuleDraft{ID: module.ID, Title: module.Title, Lessons: lessons}
 }
 

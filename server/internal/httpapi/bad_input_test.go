@@ -77,7 +77,10 @@ func visitProperties(value any, schema *openapi3.Schema, path string, visit func
 
 // sendVariants sends one request for each value of listValues in each parameter and property.
 func sendVariants(
-	m *marketplace, operation contractOperation, listValues func(*openapi3.Schema) []any, check func(field string, response apitest.Response),
+	m *marketplace,
+	operation contractOperation,
+	listValues func(*openapi3.Schema) []any,
+	check func(field string, response apitest.Response),
 ) {
 	valid := m.listOperationCases()[operation.OperationID]
 	caller := valid.owner
@@ -147,7 +150,8 @@ func TestUnknownIDInAnyPathIsRefused(t *testing.T) {
 		for _, caller := range []apitest.User{m.author, m.buyer, m.reviewer} {
 			actual := caller.Send(operation.method, path, valid.getBody(caller)).Status
 
-			assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound, http.StatusConflict}, actual, operation.OperationID)
+			assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound, http.StatusConflict}, actual,
+				operation.OperationID)
 		}
 	}
 }

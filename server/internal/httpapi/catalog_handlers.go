@@ -11,21 +11,26 @@ import (
 	"ensigo/server/internal/pagination"
 )
 
-func (s *Server) ListCourses(ctx context.Context, request contract.ListCoursesRequestObject) (contract.ListCoursesResponseObject, error) {
+func (s *Server) ListCourses(
+	ctx context.Context, request contract.ListCoursesRequestObject,
+) (contract.ListCoursesResponseObject, error) {
 	filter := course.Filter{
 		Category:       string(getOrZero(request.Params.Category)),
 		SpokenLanguage: string(getOrZero(request.Params.SpokenLanguage)),
 		InstructorID:   request.Params.InstructorID,
 		Query:          getOrZero(request.Params.Query),
 	}
-	page, err := s.services.Course.ListCourses(ctx, getActor(ctx), filter, pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Course.ListCourses(ctx, getActor(ctx), filter, pageRequest)
 	if err != nil {
 		return nil, err
 	}
 	return contract.ListCourses200JSONResponse{Items: mapSlice(page.Items, s.toCourseSummary), NextCursor: page.NextCursor}, nil
 }
 
-func (s *Server) GetCourse(ctx context.Context, request contract.GetCourseRequestObject) (contract.GetCourseResponseObject, error) {
+func (s *Server) GetCourse(
+	ctx context.Context, request contract.GetCourseRequestObject,
+) (contract.GetCourseResponseObject, error) {
 	detail, err := s.services.Course.GetCourse(ctx, getActor(ctx), request.ID)
 	if err != nil {
 		return nil, err
@@ -33,7 +38,9 @@ func (s *Server) GetCourse(ctx context.Context, request contract.GetCourseReques
 	return contract.GetCourse200JSONResponse(s.toCourseDetail(detail, getActor(ctx))), nil
 }
 
-func (s *Server) SetCourseRating(ctx context.Context, request contract.SetCourseRatingRequestObject) (contract.SetCourseRatingResponseObject, error) {
+func (s *Server) SetCourseRating(
+	ctx context.Context, request contract.SetCourseRatingRequestObject,
+) (contract.SetCourseRatingResponseObject, error) {
 	return contract.SetCourseRating204Response{}, s.services.Course.SetRating(ctx, getActor(ctx), request.ID, request.Body.Stars)
 }
 
@@ -106,7 +113,11 @@ func toLiveLesson(lesson course.LiveLesson) contract.Lesson {
 		BlockedReason: lesson.BlockedReason,
 	}
 	if lesson.WatchedAt != nil {
-		result.Progress = &contract.LessonProgress{PositionSec: lesson.PositionSec, Completed: lesson.Completed, WatchedAt: *lesson.WatchedAt}
+		result.Progress = &contract.LessonProgress{
+			PositionSec: lesson.PositionSec,
+			Completed:   lesson.Completed,
+			WatchedAt:   *lesson.WatchedAt,
+		}
 	}
 	return result
 }

@@ -109,9 +109,17 @@ func TestCourseReadsStayWithinTheStatementBudget(t *testing.T) {
 	buyer := server.CreateBuyer(edited.ID)
 	buyer.Patch("/me", apitest.Object{"enterprises": []string{"dairy"}}).RequireStatus(http.StatusOK)
 	callersByPath := map[string]apitest.User{
-		"/courses": buyer, "/courses?query=layers+housing": buyer, edited.GetPath(): buyer, "/library": buyer,
-		"/instructor/application": author, "/instructor/courses": author, edited.GetAuthoringPath(): author,
-		"/review/counts": reviewer, "/review/applications": reviewer, "/review/courses": reviewer, "/review" + edited.GetPath(): reviewer,
+		"/courses":                      buyer,
+		"/courses?query=layers+housing": buyer,
+		edited.GetPath():                buyer,
+		"/library":                      buyer,
+		"/instructor/application":       author,
+		"/instructor/courses":           author,
+		edited.GetAuthoringPath():       author,
+		"/review/counts":                reviewer,
+		"/review/applications":          reviewer,
+		"/review/courses":               reviewer,
+		"/review" + edited.GetPath():    reviewer,
 	}
 
 	for path, caller := range callersByPath {

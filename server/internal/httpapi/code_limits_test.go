@@ -78,7 +78,8 @@ func TestBehindATrustedProxyEachSubscriberHasTheirOwnLimit(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t, apitest.Settings{"CODES_PER_IP_PER_HOUR": "1", "TRUSTED_PROXIES": "127.0.0.1"})
 	requestFrom := func(address string) int {
-		return requestSignInCode(server.NewAnonymousClient().WithHeader("X-Forwarded-For", address), server.GeneratePhone()).Status
+		client := server.NewAnonymousClient().WithHeader("X-Forwarded-For", address)
+		return requestSignInCode(client, server.GeneratePhone()).Status
 	}
 
 	assert.Equal(t, http.StatusAccepted, requestFrom("192.0.2.1"))
@@ -91,7 +92,8 @@ func TestFailedSmsIsReportedAndCanBeRetriedAtOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.StandIns.Sms.SetError(errors.New("gateway is down"))
-	requestSignInCode(server.NewAnonymousClient(), signInPhone).RequireError(http.StatusServiceUnavailable, contract.ErrorCodeSmsUnavailable)
+	requestSignInCode(server.NewAnonymousClient(), signInPhone).
+		RequireError(http.StatusServiceUnavailable, contract.ErrorCodeSmsUnavailable)
 
 	server.StandIns.Sms.SetError(nil)
 

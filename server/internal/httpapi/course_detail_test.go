@@ -98,7 +98,8 @@ func TestBuyerHasOneRatingAndCanChangeIt(t *testing.T) {
 	actual := getCourseDetail(buyer.Client, published)
 	assert.Equal(t, &contract.Rating{Average: 4.5, Count: 2}, actual.Rating)
 	assert.Equal(t, new(5), actual.OwnRating)
-	assert.Equal(t, actual.Rating, apitest.Decode[contract.CourseSummaryPage](buyer.Get("/courses"), http.StatusOK).Items[0].Rating)
+	assert.Equal(t, actual.Rating,
+		apitest.Decode[contract.CourseSummaryPage](buyer.Get("/courses"), http.StatusOK).Items[0].Rating)
 }
 
 func TestConcurrentRatingsOfOneBuyerCountOnce(t *testing.T) {

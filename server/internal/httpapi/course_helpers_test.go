@@ -82,7 +82,8 @@ func rejectOldestApplication(reviewer apitest.User, reason string) {
 }
 
 func blockLesson(reviewer apitest.User, lesson contract.LessonDraft, reason string) {
-	reviewer.Post("/review/lessons/"+lesson.ID.String()+"/takedown", contract.TakedownRequest{Reason: reason}).RequireStatus(http.StatusNoContent)
+	reviewer.Post("/review/lessons/"+lesson.ID.String()+"/takedown", contract.TakedownRequest{Reason: reason}).
+		RequireStatus(http.StatusNoContent)
 }
 
 func requestLessonPlayback(client apitest.Client, lesson contract.LessonDraft) apitest.Response {
@@ -95,6 +96,7 @@ func saveLessonProgress(user apitest.User, lesson contract.LessonDraft, progress
 
 func listScheduledKinds(server *apitest.Server, user apitest.User) []notification.Kind {
 	var kinds []notification.Kind
-	require.NoError(server.T, server.DB.Model(&notification.Notification{}).Where("user_id = ?", user.ID).Pluck("kind", &kinds).Error)
+	require.NoError(server.T,
+		server.DB.Model(&notification.Notification{}).Where("user_id = ?", user.ID).Pluck("kind", &kinds).Error)
 	return kinds
 }

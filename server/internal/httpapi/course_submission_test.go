@@ -27,17 +27,22 @@ func TestIncompleteDraftNamesItsBlockerAndCannotBeSubmitted(t *testing.T) {
 		{contract.SubmitBlockerNoDescription, func(draft *contract.CourseDraft) { draft.Details.Description = " " }},
 		{contract.SubmitBlockerNoModules, func(draft *contract.CourseDraft) { draft.Modules = draft.Modules[:0] }},
 		{contract.SubmitBlockerEmptyModule, func(draft *contract.CourseDraft) {
-			draft.Modules = append(draft.Modules, contract.ModuleDraft{ID: uuid.New(), Title: "Empty", Lessons: []contract.LessonDraft{}})
+			draft.Modules = append(draft.Modules,
+				contract.ModuleDraft{ID: uuid.New(), Title: "Empty", Lessons: []contract.LessonDraft{}})
 		}},
 		{contract.SubmitBlockerLessonNotReady, func(draft *contract.CourseDraft) { draft.Modules[0].Lessons[1].VideoID = nil }},
-		{contract.SubmitBlockerLessonNotReady, func(draft *contract.CourseDraft) { draft.Modules[0].Lessons[1].VideoID = &uploading.ID }},
+		{
+			contract.SubmitBlockerLessonNotReady,
+			func(draft *contract.CourseDraft) { draft.Modules[0].Lessons[1].VideoID = &uploading.ID },
+		},
 	}
 
 	for _, testCase := range cases {
 		draft := server.CreateDraft(author, testCase.edit)
 
 		assert.Equal(t, []contract.SubmitBlocker{testCase.expected}, getAuthoredCourse(draft).SubmitBlockers)
-		author.Post(draft.GetAuthoringPath()+"/submission", nil).RequireError(http.StatusConflict, contract.ErrorCodeCourseIncomplete)
+		author.Post(draft.GetAuthoringPath()+"/submission", nil).
+			RequireError(http.StatusConflict, contract.ErrorCodeCourseIncomplete)
 	}
 }
 

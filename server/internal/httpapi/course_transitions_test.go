@@ -36,7 +36,8 @@ var courseTransitions = []struct {
 	{"published/draft", "submit approve edit",
 		"published/draft published/in_review published/draft published/ unlisted/draft stale_decision stale_decision"},
 	{"published/in_review", "submit approve edit submit",
-		"revision_in_review published/in_review published/draft revision_in_review unlisted/in_review published/ published/rejected"},
+		"revision_in_review published/in_review published/draft revision_in_review " +
+			"unlisted/in_review published/ published/rejected"},
 	{"published/rejected", "submit approve edit submit reject",
 		"published/draft invalid_transition invalid_transition published/ unlisted/rejected stale_decision stale_decision"},
 	{"unlisted/", "submit approve unlist",
@@ -44,7 +45,8 @@ var courseTransitions = []struct {
 	{"unlisted/draft", "submit approve unlist edit",
 		"unlisted/draft unlisted/in_review unlisted/draft unlisted/ unlisted/draft stale_decision stale_decision"},
 	{"unlisted/in_review", "submit approve unlist edit submit",
-		"revision_in_review unlisted/in_review unlisted/draft revision_in_review unlisted/in_review published/ unlisted/rejected"},
+		"revision_in_review unlisted/in_review unlisted/draft revision_in_review " +
+			"unlisted/in_review published/ unlisted/rejected"},
 	{"unlisted/rejected", "submit approve unlist edit submit reject",
 		"unlisted/draft invalid_transition invalid_transition unlisted/ unlisted/rejected stale_decision stale_decision"},
 }

@@ -20,10 +20,12 @@ import (
 const statusClientClosedRequest = 499
 
 var (
-	errInternal         = apperror.New(apperror.KindInternal, "internal", "the server failed; X-Request-Id identifies the log record")
+	errInternal = apperror.New(apperror.KindInternal, "internal",
+		"the server failed; X-Request-Id identifies the log record")
 	errUnavailable      = apperror.New(apperror.KindUnavailable, "service_unavailable", "a dependency is unreachable or too slow")
 	errMalformed        = apperror.New(apperror.KindMalformed, "malformed_request", "the request cannot be decoded")
-	errMethodNotAllowed = apperror.New(apperror.KindMethodNotAllowed, "method_not_allowed", "the path does not support this method")
+	errMethodNotAllowed = apperror.New(apperror.KindMethodNotAllowed, "method_not_allowed",
+		"the path does not support this method")
 )
 
 var statusByKind = map[apperror.Kind]int{
@@ -80,7 +82,11 @@ func toErrorBody(appError *apperror.Error) contract.Error {
 	}
 	if len(appError.FieldErrors) > 0 {
 		body.FieldErrors = new(mapSlice(appError.FieldErrors, func(fieldError apperror.FieldError) contract.FieldError {
-			return contract.FieldError{Field: fieldError.Field, Code: contract.FieldErrorCode(fieldError.Code), Limit: fieldError.Limit}
+			return contract.FieldError{
+				Field: fieldError.Field,
+				Code:  contract.FieldErrorCode(fieldError.Code),
+				Limit: fieldError.Limit,
+			}
 		}))
 	}
 	return body

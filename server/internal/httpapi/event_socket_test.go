@@ -116,5 +116,6 @@ func TestNinthSocketOfAUserClosesTheOldest(t *testing.T) {
 func TestPlainRequestToTheEventSocketIsMalformed(t *testing.T) {
 	t.Parallel()
 
-	apitest.NewServer(t).NewAnonymousClient().Get("/events").RequireError(http.StatusBadRequest, contract.ErrorCodeMalformedRequest)
+	apitest.NewServer(t).NewAnonymousClient().Get("/events").
+		RequireError(http.StatusBadRequest, contract.ErrorCodeMalformedRequest)
 }

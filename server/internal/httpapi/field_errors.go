@@ -38,7 +38,11 @@ func toBodyErrors(err error) []apperror.FieldError {
 
 func toFieldError(field string, schemaError *openapi3.SchemaError) apperror.FieldError {
 	schema := schemaError.Schema
-	result := apperror.FieldError{Field: field, Code: "invalid", Message: "violates `" + schemaError.SchemaField + "` of its schema"}
+	result := apperror.FieldError{
+		Field:   field,
+		Code:    "invalid",
+		Message: "violates `" + schemaError.SchemaField + "` of its schema",
+	}
 	switch schemaError.SchemaField {
 	case "required":
 		result.Code = "required"

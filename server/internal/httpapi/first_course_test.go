@@ -23,7 +23,8 @@ func TestCourseCreationNeedsAnApplication(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.CreateLearner().Post("/instructor/courses", newCourseRequest()).RequireError(http.StatusForbidden, contract.ErrorCodeApplicationRequired)
+	server.CreateLearner().Post("/instructor/courses", newCourseRequest()).
+		RequireError(http.StatusForbidden, contract.ErrorCodeApplicationRequired)
 }
 
 func TestRepeatedCourseCreationReturnsTheSameCourse(t *testing.T) {
@@ -60,7 +61,8 @@ func TestPendingApplicantCreatesOneCourseUnderConcurrentRequests(t *testing.T) {
 	courses := apitest.Decode[contract.AuthoredCourseSummaryPage](applicant.Get("/instructor/courses"), http.StatusOK).Items
 	require.Len(t, courses, 1)
 	assert.Equal(t, &courses[0].ID, getOwnApplication(applicant).FirstCourseID)
-	applicant.Post("/instructor/courses", newCourseRequest()).RequireError(http.StatusConflict, contract.ErrorCodeFirstCourseExists)
+	applicant.Post("/instructor/courses", newCourseRequest()).
+		RequireError(http.StatusConflict, contract.ErrorCodeFirstCourseExists)
 }
 
 func TestDiscardedFirstCourseCanBeReplaced(t *testing.T) {
@@ -78,7 +80,8 @@ func TestRejectedApplicantCannotCreateACourse(t *testing.T) {
 	applicant := server.CreateApplicant()
 	rejectOldestApplication(server.CreateReviewer(), "Say more.")
 
-	applicant.Post("/instructor/courses", newCourseRequest()).RequireError(http.StatusConflict, contract.ErrorCodeApplicationNotApproved)
+	applicant.Post("/instructor/courses", newCourseRequest()).
+		RequireError(http.StatusConflict, contract.ErrorCodeApplicationNotApproved)
 }
 
 func TestFirstCourseStaysInReviewUntilTheApplicationIsApproved(t *testing.T) {

@@ -19,7 +19,10 @@ func TestAnyoneCanPlayThePreviewForOneHour(t *testing.T) {
 	server := apitest.NewServer(t)
 	published := server.PublishCourse(server.CreateInstructor())
 
-	actual := apitest.Decode[contract.Playback](requestLessonPlayback(server.NewAnonymousClient(), published.Lessons[0]), http.StatusOK)
+	actual := apitest.Decode[contract.Playback](
+		requestLessonPlayback(server.NewAnonymousClient(), published.Lessons[0]),
+		http.StatusOK,
+	)
 
 	assert.Equal(t, contract.PlaybackFormatHls, actual.Format)
 	assert.Equal(t, apitest.StartTime.Add(time.Hour), actual.ExpiresAt)
@@ -55,7 +58,8 @@ func TestBuyerCannotPlayALessonThatIsNotYetApproved(t *testing.T) {
 	published.Draft.Modules[0].Lessons = []contract.LessonDraft{added}
 	server.SubmitDraft(server.SaveDraft(published))
 
-	requestLessonPlayback(server.CreateBuyer(published.ID).Client, added).RequireError(http.StatusNotFound, contract.ErrorCodeNotFound)
+	requestLessonPlayback(server.CreateBuyer(published.ID).Client, added).
+		RequireError(http.StatusNotFound, contract.ErrorCodeNotFound)
 }
 
 func TestPreviewMovesToTheNewFirstLessonOnApproval(t *testing.T) {

@@ -35,7 +35,10 @@ func TestLibraryListsOwnedCoursesLatestPurchaseFirst(t *testing.T) {
 	unlistCourse(first)
 
 	firstPage := apitest.Decode[contract.LibraryCoursePage](buyer.Get("/library?limit=1"), http.StatusOK)
-	lastPage := apitest.Decode[contract.LibraryCoursePage](buyer.Get("/library?limit=1&cursor="+*firstPage.NextCursor), http.StatusOK)
+	lastPage := apitest.Decode[contract.LibraryCoursePage](
+		buyer.Get("/library?limit=1&cursor="+*firstPage.NextCursor),
+		http.StatusOK,
+	)
 
 	assert.Equal(t, []uuid.UUID{second.ID, first.ID}, []uuid.UUID{firstPage.Items[0].ID, lastPage.Items[0].ID})
 	assert.Nil(t, lastPage.NextCursor)
@@ -50,7 +53,8 @@ func TestContinueOpensTheFirstIncompleteLessonByDefault(t *testing.T) {
 
 	watchLesson(server, buyer, published.Lessons[0], 100)
 
-	assert.Equal(t, &contract.LessonReference{ID: published.Lessons[1].ID, Title: "Feeding"}, getLatestLibraryCourse(buyer).NextLesson)
+	assert.Equal(t, &contract.LessonReference{ID: published.Lessons[1].ID, Title: "Feeding"},
+		getLatestLibraryCourse(buyer).NextLesson)
 }
 
 func TestContinueOpensTheMostRecentlyWatchedIncompleteLesson(t *testing.T) {

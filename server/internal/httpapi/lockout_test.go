@@ -64,7 +64,8 @@ func TestLockedPhoneIsSentNoCode(t *testing.T) {
 	enterWrongCodes(server, 5)
 	server.Clock.Advance(time.Minute)
 
-	requestSignInCode(server.NewAnonymousClient(), signInPhone).RequireError(http.StatusTooManyRequests, contract.ErrorCodePhoneLocked)
+	requestSignInCode(server.NewAnonymousClient(), signInPhone).
+		RequireError(http.StatusTooManyRequests, contract.ErrorCodePhoneLocked)
 }
 
 func TestLockoutEndsAfterTenMinutesWithFiveNewAttempts(t *testing.T) {

@@ -10,16 +10,21 @@ import (
 	"ensigo/server/internal/question"
 )
 
-func (s *Server) ListMessages(ctx context.Context, request contract.ListMessagesRequestObject) (contract.ListMessagesResponseObject, error) {
+func (s *Server) ListMessages(
+	ctx context.Context, request contract.ListMessagesRequestObject,
+) (contract.ListMessagesResponseObject, error) {
 	params := request.Params
-	page, err := s.services.Question.ListMessages(ctx, getActor(ctx), request.ID, pagination.NewRequest(params.Cursor, params.Limit))
+	pageRequest := pagination.NewRequest(params.Cursor, params.Limit)
+	page, err := s.services.Question.ListMessages(ctx, getActor(ctx), request.ID, pageRequest)
 	if err != nil {
 		return nil, err
 	}
 	return contract.ListMessages200JSONResponse{Items: mapSlice(page.Items, s.toMessage), NextCursor: page.NextCursor}, nil
 }
 
-func (s *Server) CreateMessage(ctx context.Context, request contract.CreateMessageRequestObject) (contract.CreateMessageResponseObject, error) {
+func (s *Server) CreateMessage(
+	ctx context.Context, request contract.CreateMessageRequestObject,
+) (contract.CreateMessageResponseObject, error) {
 	message, err := s.services.Question.CreateMessage(ctx, getActor(ctx), request.ID, toMessageInput(*request.Body))
 	if err != nil {
 		return nil, err
@@ -27,8 +32,11 @@ func (s *Server) CreateMessage(ctx context.Context, request contract.CreateMessa
 	return contract.CreateMessage201JSONResponse(s.toMessage(message)), nil
 }
 
-func (s *Server) SetThreadReadPosition(ctx context.Context, request contract.SetThreadReadPositionRequestObject) (contract.SetThreadReadPositionResponseObject, error) {
-	return contract.SetThreadReadPosition204Response{}, s.services.Question.SetReadPosition(ctx, getActor(ctx), request.ID, request.Body.Sequence)
+func (s *Server) SetThreadReadPosition(
+	ctx context.Context, request contract.SetThreadReadPositionRequestObject,
+) (contract.SetThreadReadPositionResponseObject, error) {
+	err := s.services.Question.SetReadPosition(ctx, getActor(ctx), request.ID, request.Body.Sequence)
+	return contract.SetThreadReadPosition204Response{}, err
 }
 
 func toMessageInput(request contract.MessageRequest) question.MessageInput {

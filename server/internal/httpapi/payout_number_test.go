@@ -25,7 +25,10 @@ func TestPayoutNumberChangesWithACodeSentToTheAccountsPhone(t *testing.T) {
 	server := apitest.NewServer(t)
 	author := server.CreateInstructor()
 
-	actual := apitest.Decode[contract.Application](author.Put("/instructor/payout-number", requestPayoutNumberChange(server, author)), http.StatusOK)
+	actual := apitest.Decode[contract.Application](
+		author.Put("/instructor/payout-number", requestPayoutNumberChange(server, author)),
+		http.StatusOK,
+	)
 
 	assert.Equal(t, "+256701999888", actual.MomoNumber)
 	assert.Equal(t, contract.NetworkAIRTEL, actual.MomoNetwork)
@@ -46,7 +49,11 @@ func TestPayoutNumberChangeRefusesASignInCode(t *testing.T) {
 	server := apitest.NewServer(t)
 	author := server.CreateInstructor()
 	server.Clock.Advance(time.Minute)
-	request := contract.PayoutNumberRequest{Code: server.RequestCode(author.Phone), MomoNumber: "0701999888", MomoNetwork: contract.NetworkAIRTEL}
+	request := contract.PayoutNumberRequest{
+		Code:        server.RequestCode(author.Phone),
+		MomoNumber:  "0701999888",
+		MomoNetwork: contract.NetworkAIRTEL,
+	}
 
 	author.Put("/instructor/payout-number", request).RequireError(http.StatusUnprocessableEntity, contract.ErrorCodeCodeExpired)
 
@@ -70,5 +77,6 @@ func TestPayoutNumberCodeNeedsAnApplication(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.CreateLearner().Post("/instructor/payout-number/codes", nil).RequireError(http.StatusForbidden, contract.ErrorCodeApplicationRequired)
+	server.CreateLearner().Post("/instructor/payout-number/codes", nil).
+		RequireError(http.StatusForbidden, contract.ErrorCodeApplicationRequired)
 }

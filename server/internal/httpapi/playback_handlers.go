@@ -10,15 +10,23 @@ import (
 	"ensigo/server/internal/playback"
 )
 
-func (s *Server) ListLibraryCourses(ctx context.Context, request contract.ListLibraryCoursesRequestObject) (contract.ListLibraryCoursesResponseObject, error) {
-	page, err := s.services.Playback.ListLibrary(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListLibraryCourses(
+	ctx context.Context, request contract.ListLibraryCoursesRequestObject,
+) (contract.ListLibraryCoursesResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Playback.ListLibrary(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListLibraryCourses200JSONResponse{Items: mapSlice(page.Items, s.toLibraryCourse), NextCursor: page.NextCursor}, nil
+	return contract.ListLibraryCourses200JSONResponse{
+		Items:      mapSlice(page.Items, s.toLibraryCourse),
+		NextCursor: page.NextCursor,
+	}, nil
 }
 
-func (s *Server) GetLessonPlayback(ctx context.Context, request contract.GetLessonPlaybackRequestObject) (contract.GetLessonPlaybackResponseObject, error) {
+func (s *Server) GetLessonPlayback(
+	ctx context.Context, request contract.GetLessonPlaybackRequestObject,
+) (contract.GetLessonPlaybackResponseObject, error) {
 	signed, err := s.services.Playback.GetLessonPlayback(ctx, getActor(ctx), request.ID)
 	if err != nil {
 		return nil, err
@@ -26,9 +34,15 @@ func (s *Server) GetLessonPlayback(ctx context.Context, request contract.GetLess
 	return contract.GetLessonPlayback200JSONResponse(convertPlayback(signed)), nil
 }
 
-func (s *Server) SaveLessonProgress(ctx context.Context, request contract.SaveLessonProgressRequestObject) (contract.SaveLessonProgressResponseObject, error) {
+func (s *Server) SaveLessonProgress(
+	ctx context.Context, request contract.SaveLessonProgressRequestObject,
+) (contract.SaveLessonProgressResponseObject, error) {
 	body := request.Body
-	update := playback.ProgressUpdate{PositionSec: body.PositionSec, Completed: getOrZero(body.Completed), WatchedAt: body.WatchedAt}
+	update := playback.ProgressUpdate{
+		PositionSec: body.PositionSec,
+		Completed:   getOrZero(body.Completed),
+		WatchedAt:   body.WatchedAt,
+	}
 	return contract.SaveLessonProgress204Response{}, s.services.Playback.SaveProgress(ctx, getActor(ctx), request.ID, update)
 }
 

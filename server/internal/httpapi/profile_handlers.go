@@ -9,7 +9,9 @@ import (
 	"ensigo/server/internal/contract"
 )
 
-func (s *Server) GetCurrentUser(ctx context.Context, _ contract.GetCurrentUserRequestObject) (contract.GetCurrentUserResponseObject, error) {
+func (s *Server) GetCurrentUser(
+	ctx context.Context, _ contract.GetCurrentUserRequestObject,
+) (contract.GetCurrentUserResponseObject, error) {
 	profile, err := s.services.Account.GetProfile(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
@@ -17,7 +19,9 @@ func (s *Server) GetCurrentUser(ctx context.Context, _ contract.GetCurrentUserRe
 	return contract.GetCurrentUser200JSONResponse(toUser(profile)), nil
 }
 
-func (s *Server) UpdateCurrentUser(ctx context.Context, request contract.UpdateCurrentUserRequestObject) (contract.UpdateCurrentUserResponseObject, error) {
+func (s *Server) UpdateCurrentUser(
+	ctx context.Context, request contract.UpdateCurrentUserRequestObject,
+) (contract.UpdateCurrentUserResponseObject, error) {
 	body := request.Body
 	update := account.ProfileUpdate{Name: body.Name, District: (*string)(body.District), Language: (*string)(body.Language)}
 	if body.Enterprises != nil {
@@ -30,7 +34,9 @@ func (s *Server) UpdateCurrentUser(ctx context.Context, request contract.UpdateC
 	return contract.UpdateCurrentUser200JSONResponse(toUser(profile)), nil
 }
 
-func (s *Server) DeleteCurrentUser(ctx context.Context, _ contract.DeleteCurrentUserRequestObject) (contract.DeleteCurrentUserResponseObject, error) {
+func (s *Server) DeleteCurrentUser(
+	ctx context.Context, _ contract.DeleteCurrentUserRequestObject,
+) (contract.DeleteCurrentUserResponseObject, error) {
 	return contract.DeleteCurrentUser204Response{}, s.services.Deletion.DeleteAccount(ctx, getActor(ctx))
 }
 

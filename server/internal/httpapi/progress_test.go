@@ -65,7 +65,9 @@ func TestStaleProgressStillCompletesTheLesson(t *testing.T) {
 	fixture := newProgressFixture(t)
 	fixture.saveProgress(contract.ProgressRequest{PositionSec: 20})
 
-	actual := fixture.saveProgress(contract.ProgressRequest{PositionSec: 5, Completed: new(true), WatchedAt: new(apitest.StartTime.Add(-time.Hour))})
+	actual := fixture.saveProgress(
+		contract.ProgressRequest{PositionSec: 5, Completed: new(true), WatchedAt: new(apitest.StartTime.Add(-time.Hour))},
+	)
 
 	assert.Equal(t, contract.LessonProgress{PositionSec: 20, Completed: true, WatchedAt: apitest.StartTime}, actual)
 }
@@ -95,6 +97,7 @@ func TestOnlyABuyerCanSaveProgress(t *testing.T) {
 	published := server.PublishCourse(server.CreateInstructor())
 
 	for _, user := range []apitest.User{server.CreateLearner(), published.Author} {
-		saveLessonProgress(user, published.Lessons[0], contract.ProgressRequest{PositionSec: 5}).RequireError(http.StatusForbidden, contract.ErrorCodeNotEntitled)
+		saveLessonProgress(user, published.Lessons[0], contract.ProgressRequest{PositionSec: 5}).
+			RequireError(http.StatusForbidden, contract.ErrorCodeNotEntitled)
 	}
 }

@@ -26,7 +26,8 @@ func TestCostlyOperationsAreRateLimited(t *testing.T) {
 			path := operation.buildPath(operationCase{}, nil)
 			require.NotEqual(t, http.StatusTooManyRequests, user.Send(operation.method, path, nil).Status)
 
-			actual := user.Send(operation.method, path, nil).RequireError(http.StatusTooManyRequests, contract.ErrorCodeRateLimited)
+			actual := user.Send(operation.method, path, nil).
+				RequireError(http.StatusTooManyRequests, contract.ErrorCodeRateLimited)
 
 			assert.NotNil(t, actual.RetryAfterSec)
 		})

@@ -75,7 +75,8 @@ func TestPanicInAHandlerIsAnInternalError(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.Notifications.Sms = nil
 
-	requestSignInCode(server.NewAnonymousClient(), signInPhone).RequireError(http.StatusInternalServerError, contract.ErrorCodeInternal)
+	requestSignInCode(server.NewAnonymousClient(), signInPhone).
+		RequireError(http.StatusInternalServerError, contract.ErrorCodeInternal)
 }
 
 func TestServerWithoutPostgreSQLIsLiveAndNotReady(t *testing.T) {

@@ -53,7 +53,8 @@ func TestDecisionOnAnEarlierApplicationSubmissionIsStale(t *testing.T) {
 	rejectOldestApplication(reviewer, "Say more.")
 	applicant.Put("/instructor/application", apitest.NewApplicationRequest()).RequireStatus(http.StatusOK)
 
-	decideApplication(reviewer, earlier.ID, newApproval(earlier.SubmissionID)).RequireError(http.StatusConflict, contract.ErrorCodeStaleDecision)
+	decideApplication(reviewer, earlier.ID, newApproval(earlier.SubmissionID)).
+		RequireError(http.StatusConflict, contract.ErrorCodeStaleDecision)
 }
 
 func TestOneOfTwoConcurrentApplicationDecisionsWins(t *testing.T) {
@@ -121,7 +122,8 @@ func TestAuthorSeesTheRejectionReasonUntilResubmitting(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	draft := server.CreateDraft(server.CreateInstructor())
-	decideCourse(server.CreateReviewer(), draft, newRejection(server.SubmitDraft(draft), "The sound is too low.")).RequireStatus(http.StatusNoContent)
+	decideCourse(server.CreateReviewer(), draft, newRejection(server.SubmitDraft(draft), "The sound is too low.")).
+		RequireStatus(http.StatusNoContent)
 	assert.Equal(t, []notification.Kind{notification.KindCourseRejected}, listScheduledKinds(server, draft.Author))
 
 	edited := retitleCourse(server, draft, "Louder")
@@ -138,7 +140,8 @@ func TestRejectedRevisionLeavesTheLiveOneUntouched(t *testing.T) {
 	expected := getCourseDetail(visitor, published)
 	submissionID := server.SubmitDraft(retitleCourse(server, published, "Get rich in a week"))
 
-	decideCourse(server.CreateReviewer(), published, newRejection(submissionID, "Misleading title.")).RequireStatus(http.StatusNoContent)
+	decideCourse(server.CreateReviewer(), published, newRejection(submissionID, "Misleading title.")).
+		RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, expected, getCourseDetail(visitor, published))
 }
@@ -154,8 +157,15 @@ func TestDecisionRecordsWhoWhenAndWhy(t *testing.T) {
 	actual := listReviewRecords(server)
 	require.Len(t, actual, 1)
 	assert.Equal(t, review.Record{
-		ID: actual[0].ID, ReviewerID: reviewer.ID, AuthorID: draft.Author.ID, SubjectKind: review.SubjectCourse, SubjectID: draft.ID,
-		SubmissionID: &submissionID, Outcome: review.OutcomeReject, Reason: "Too dark.", DecidedAt: apitest.StartTime,
+		ID:           actual[0].ID,
+		ReviewerID:   reviewer.ID,
+		AuthorID:     draft.Author.ID,
+		SubjectKind:  review.SubjectCourse,
+		SubjectID:    draft.ID,
+		SubmissionID: &submissionID,
+		Outcome:      review.OutcomeReject,
+		Reason:       "Too dark.",
+		DecidedAt:    apitest.StartTime,
 	}, actual[0])
 }
 
@@ -164,5 +174,6 @@ func TestAuthorCannotApproveTheirOwnCourse(t *testing.T) {
 	server := apitest.NewServer(t)
 	draft := server.CreateDraft(server.CreateInstructor())
 
-	decideCourse(draft.Author, draft, newApproval(server.SubmitDraft(draft))).RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
+	decideCourse(draft.Author, draft, newApproval(server.SubmitDraft(draft))).
+		RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
 }

@@ -11,7 +11,9 @@ import (
 	"ensigo/server/internal/short"
 )
 
-func (s *Server) GetReviewCounts(ctx context.Context, _ contract.GetReviewCountsRequestObject) (contract.GetReviewCountsResponseObject, error) {
+func (s *Server) GetReviewCounts(
+	ctx context.Context, _ contract.GetReviewCountsRequestObject,
+) (contract.GetReviewCountsResponseObject, error) {
 	counts, err := s.services.Review.GetCounts(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
@@ -24,31 +26,51 @@ func (s *Server) GetReviewCounts(ctx context.Context, _ contract.GetReviewCounts
 	}, nil
 }
 
-func (s *Server) ListPendingApplications(ctx context.Context, request contract.ListPendingApplicationsRequestObject) (contract.ListPendingApplicationsResponseObject, error) {
-	page, err := s.services.Review.ListPendingApplications(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListPendingApplications(
+	ctx context.Context, request contract.ListPendingApplicationsRequestObject,
+) (contract.ListPendingApplicationsResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Review.ListPendingApplications(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListPendingApplications200JSONResponse{Items: mapSlice(page.Items, s.toPendingApplication), NextCursor: page.NextCursor}, nil
+	return contract.ListPendingApplications200JSONResponse{
+		Items:      mapSlice(page.Items, s.toPendingApplication),
+		NextCursor: page.NextCursor,
+	}, nil
 }
 
-func (s *Server) ListPendingCourses(ctx context.Context, request contract.ListPendingCoursesRequestObject) (contract.ListPendingCoursesResponseObject, error) {
-	page, err := s.services.Review.ListPendingCourses(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListPendingCourses(
+	ctx context.Context, request contract.ListPendingCoursesRequestObject,
+) (contract.ListPendingCoursesResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Review.ListPendingCourses(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListPendingCourses200JSONResponse{Items: mapSlice(page.Items, s.toPendingCourse), NextCursor: page.NextCursor}, nil
+	return contract.ListPendingCourses200JSONResponse{
+		Items:      mapSlice(page.Items, s.toPendingCourse),
+		NextCursor: page.NextCursor,
+	}, nil
 }
 
-func (s *Server) ListPendingShorts(ctx context.Context, request contract.ListPendingShortsRequestObject) (contract.ListPendingShortsResponseObject, error) {
-	page, err := s.services.Review.ListPendingShorts(ctx, getActor(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+func (s *Server) ListPendingShorts(
+	ctx context.Context, request contract.ListPendingShortsRequestObject,
+) (contract.ListPendingShortsResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := s.services.Review.ListPendingShorts(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListPendingShorts200JSONResponse{Items: mapSlice(page.Items, s.toPendingShort), NextCursor: page.NextCursor}, nil
+	return contract.ListPendingShorts200JSONResponse{
+		Items:      mapSlice(page.Items, s.toPendingShort),
+		NextCursor: page.NextCursor,
+	}, nil
 }
 
-func (s *Server) GetCourseSubmission(ctx context.Context, request contract.GetCourseSubmissionRequestObject) (contract.GetCourseSubmissionResponseObject, error) {
+func (s *Server) GetCourseSubmission(
+	ctx context.Context, request contract.GetCourseSubmissionRequestObject,
+) (contract.GetCourseSubmissionResponseObject, error) {
 	comparison, err := s.services.Course.GetComparison(ctx, getActor(ctx), request.ID)
 	if err != nil {
 		return nil, err

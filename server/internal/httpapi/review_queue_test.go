@@ -47,7 +47,8 @@ func TestApplicationQueueShowsPhotosAndTheFirstCourse(t *testing.T) {
 
 	assert.Equal(t, applicant.Phone, actual.Phone)
 	assert.Equal(t, application.Photos, actual.Photos)
-	assert.Equal(t, &contract.FirstCourse{ID: firstCourse.ID, Title: apitest.CourseTitle, Status: contract.CourseStatusDraft}, actual.FirstCourse)
+	assert.Equal(t, &contract.FirstCourse{ID: firstCourse.ID, Title: apitest.CourseTitle, Status: contract.CourseStatusDraft},
+		actual.FirstCourse)
 }
 
 func TestCourseQueueIsPagedOldestSubmissionFirst(t *testing.T) {
@@ -61,7 +62,10 @@ func TestCourseQueueIsPagedOldestSubmissionFirst(t *testing.T) {
 	server.SubmitDraft(update)
 
 	firstPage := apitest.Decode[contract.PendingCoursePage](reviewer.Get("/review/courses?limit=1"), http.StatusOK)
-	lastPage := apitest.Decode[contract.PendingCoursePage](reviewer.Get("/review/courses?limit=1&cursor="+*firstPage.NextCursor), http.StatusOK)
+	lastPage := apitest.Decode[contract.PendingCoursePage](
+		reviewer.Get("/review/courses?limit=1&cursor="+*firstPage.NextCursor),
+		http.StatusOK,
+	)
 
 	older, newer := firstPage.Items[0], lastPage.Items[0]
 	assert.Equal(t, []any{firstCourse.ID, false, false}, []any{older.ID, older.IsUpdate, older.IsAuthorApproved})
@@ -87,7 +91,8 @@ func TestReviewerCannotReadADraft(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.CreateReviewer().Get("/review"+server.CreateDraft(server.CreateInstructor()).GetPath()).RequireError(http.StatusNotFound, contract.ErrorCodeNotFound)
+	server.CreateReviewer().Get("/review"+server.CreateDraft(server.CreateInstructor()).GetPath()).
+		RequireError(http.StatusNotFound, contract.ErrorCodeNotFound)
 }
 
 func TestReviewQueuesAreOnlyForReviewers(t *testing.T) {

@@ -18,7 +18,12 @@ import (
 
 func submitShortForReview(server *apitest.Server, author apitest.User, overrides ...func(*media.Video)) contract.ShortRequest {
 	video := mediatest.CreateVideo(server.T, server.DB, author.ID, media.KindShort, overrides...)
-	request := contract.ShortRequest{ID: uuid.New(), Title: "Candling eggs", Category: contract.CategoryPoultry, VideoID: video.ID}
+	request := contract.ShortRequest{
+		ID:       uuid.New(),
+		Title:    "Candling eggs",
+		Category: contract.CategoryPoultry,
+		VideoID:  video.ID,
+	}
 	author.Post("/instructor/shorts", request).RequireStatus(http.StatusCreated)
 	return request
 }
@@ -48,7 +53,8 @@ func TestRejectedShortCannotBeDecidedAgain(t *testing.T) {
 	submitted := submitShortForReview(server, author)
 	decideShort(reviewer, submitted.ID, newRejection(submitted.VideoID, "Not about farming.")).RequireStatus(http.StatusNoContent)
 
-	decideShort(reviewer, submitted.ID, newApproval(submitted.VideoID)).RequireError(http.StatusConflict, contract.ErrorCodeStaleDecision)
+	decideShort(reviewer, submitted.ID, newApproval(submitted.VideoID)).
+		RequireError(http.StatusConflict, contract.ErrorCodeStaleDecision)
 
 	assert.Equal(t, []notification.Kind{notification.KindShortRejected}, listScheduledKinds(server, author))
 }
@@ -60,9 +66,11 @@ func TestShortTakedownRemovesItFromTheFeedAndTellsTheAuthorWhy(t *testing.T) {
 	submitted := submitShortForReview(server, author)
 	decideShort(reviewer, submitted.ID, newApproval(submitted.VideoID)).RequireStatus(http.StatusNoContent)
 
-	reviewer.Post("/review/shorts/"+submitted.ID.String()+"/takedown", contract.TakedownRequest{Reason: "Unsafe."}).RequireStatus(http.StatusNoContent)
+	reviewer.Post("/review/shorts/"+submitted.ID.String()+"/takedown", contract.TakedownRequest{Reason: "Unsafe."}).
+		RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, apitest.Decode[contract.ShortPage](reviewer.Get("/shorts"), http.StatusOK).Items)
-	assert.Equal(t, new("Unsafe."), apitest.Decode[contract.AuthoredShortPage](author.Get("/instructor/shorts"), http.StatusOK).Items[0].ReviewReason)
+	assert.Equal(t, new("Unsafe."),
+		apitest.Decode[contract.AuthoredShortPage](author.Get("/instructor/shorts"), http.StatusOK).Items[0].ReviewReason)
 	assert.Contains(t, listScheduledKinds(server, author), notification.KindShortRemoved)
 }

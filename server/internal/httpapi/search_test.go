@@ -34,10 +34,20 @@ func TestSearchToleratesHowPeopleType(t *testing.T) {
 	publishDescribedCourse(server, author, "Start a piggery", "Sows, boars and their feed.")
 	publishDescribedCourse(server, author, "Dairy on one acre", "Okulunda ente n'eŋŋaano.")
 	expectedByQuery := map[string]string{
-		"Layers ": "Profitable layers", "LAYER": "Profitable layers", "chiken": "Profitable layers",
-		"vaccination": "Profitable layers", "newcastel": "Profitable layers", "how to vaccinate a chicken": "Profitable layers",
-		"pigery": "Start a piggery", "pig": "Start a piggery", "pigge": "Start a piggery", "\u00a0piggery!": "Start a piggery",
-		"dairy zzzzq": "Dairy on one acre", "diary": "Dairy on one acre", "okulunda": "Dairy on one acre", "eŋŋaano": "Dairy on one acre",
+		"Layers ":                    "Profitable layers",
+		"LAYER":                      "Profitable layers",
+		"chiken":                     "Profitable layers",
+		"vaccination":                "Profitable layers",
+		"newcastel":                  "Profitable layers",
+		"how to vaccinate a chicken": "Profitable layers",
+		"pigery":                     "Start a piggery",
+		"pig":                        "Start a piggery",
+		"pigge":                      "Start a piggery",
+		"\u00a0piggery!":             "Start a piggery",
+		"dairy zzzzq":                "Dairy on one acre",
+		"diary":                      "Dairy on one acre",
+		"okulunda":                   "Dairy on one acre",
+		"eŋŋaano":                    "Dairy on one acre",
 	}
 
 	for query, expected := range expectedByQuery {
@@ -86,7 +96,8 @@ func TestSearchCombinesWithTheLanguageFilter(t *testing.T) {
 		draft.Details.Title, draft.Details.SpokenLanguage = "Layers mu Luganda", contract.SpokenLanguageLg
 	})
 
-	assert.Equal(t, []string{"Layers mu Luganda"}, listCatalogTitles(server.NewAnonymousClient(), "query=layers&spokenLanguage=lg"))
+	assert.Equal(t, []string{"Layers mu Luganda"},
+		listCatalogTitles(server.NewAnonymousClient(), "query=layers&spokenLanguage=lg"))
 }
 
 func TestSearchTreatsOperatorsAsText(t *testing.T) {

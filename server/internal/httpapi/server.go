@@ -109,7 +109,8 @@ func (s *Server) registerContractRoutes(router *gin.Engine) error {
 	}
 	group := router.Group(api.BasePath,
 		operations.prepareRequest, s.authenticateCaller, s.newRateLimiter(), validateRequest, respondConditionally)
-	handler := contract.NewStrictHandlerWithOptions(s, []contract.StrictMiddlewareFunc{detachContext}, contract.StrictGinServerOptions{
+	middleware := []contract.StrictMiddlewareFunc{detachContext}
+	handler := contract.NewStrictHandlerWithOptions(s, middleware, contract.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,

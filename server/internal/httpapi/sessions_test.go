@@ -19,12 +19,14 @@ const sessionPushToken = "ExponentPushToken[session-test]"
 
 func listPushTokenOwners(server *apitest.Server) []uuid.UUID {
 	var userIDs []uuid.UUID
-	require.NoError(server.T, server.DB.Table("sessions").Where("push_token = ?", sessionPushToken).Pluck("user_id", &userIDs).Error)
+	require.NoError(server.T,
+		server.DB.Table("sessions").Where("push_token = ?", sessionPushToken).Pluck("user_id", &userIDs).Error)
 	return userIDs
 }
 
 func attachPushToken(user apitest.User) {
-	user.Put("/auth/sessions/current/push-token", contract.PushTokenRequest{Token: sessionPushToken}).RequireStatus(http.StatusNoContent)
+	user.Put("/auth/sessions/current/push-token", contract.PushTokenRequest{Token: sessionPushToken}).
+		RequireStatus(http.StatusNoContent)
 }
 
 func TestSessionLastsNinetyDays(t *testing.T) {

@@ -27,7 +27,8 @@ func TestSharePageHasOpenGraphTagsAndOpensTheApp(t *testing.T) {
 
 	assert.Contains(t, actual, `<meta property="og:title" content="Profitable layers">`)
 	assert.Contains(t, actual, `content="A video course by Moses Okello · 2 lessons · UGX&nbsp;20,000"`)
-	assert.Contains(t, actual, `<meta property="og:image" content="`+getAuthoredCourse(published).Revision.Thumbnail.LargeURL+`">`)
+	assert.Contains(t, actual,
+		`<meta property="og:image" content="`+getAuthoredCourse(published).Revision.Thumbnail.LargeURL+`">`)
 	assert.Contains(t, actual, `href="ensigo://courses/`+published.ID.String()+`"`)
 }
 

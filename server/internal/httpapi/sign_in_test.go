@@ -45,7 +45,11 @@ func TestSignInWithAnotherSpellingFindsTheSameUser(t *testing.T) {
 func TestLanguageOfTheSignInScreenBecomesTheUsersLanguage(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	request := contract.SessionRequest{Phone: signInPhone, Code: server.RequestCode(signInPhone), Language: new(contract.LanguageLg)}
+	request := contract.SessionRequest{
+		Phone:    signInPhone,
+		Code:     server.RequestCode(signInPhone),
+		Language: new(contract.LanguageLg),
+	}
 
 	actual := apitest.Decode[contract.Session](server.NewAnonymousClient().Post("/auth/sessions", request), http.StatusCreated)
 
@@ -108,7 +112,8 @@ func TestSignInCodeDoesNotChangeThePayoutNumber(t *testing.T) {
 	server := apitest.NewServer(t)
 	actor := server.GetActor(server.SignIn(signInPhone))
 
-	err := server.Account.VerifyPayoutNumberCode(t.Context(), actor, server.RequestCode(signInPhone), func(*gorm.DB) error { return nil })
+	err := server.Account.VerifyPayoutNumberCode(t.Context(), actor, server.RequestCode(signInPhone),
+		func(*gorm.DB) error { return nil })
 
 	assert.ErrorIs(t, err, account.ErrCodeExpired)
 }

@@ -47,7 +47,8 @@ func TestTakedownNeedsAReason(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	takeDownCourse(server.CreateReviewer(), server.PublishCourse(server.CreateInstructor()), " ").RequireFieldError("reason", contract.FieldErrorCodeRequired)
+	takeDownCourse(server.CreateReviewer(), server.PublishCourse(server.CreateInstructor()), " ").
+		RequireFieldError("reason", contract.FieldErrorCodeRequired)
 }
 
 func TestBlockedLessonShowsBuyersTheReasonAndDoesNotPlay(t *testing.T) {
@@ -71,7 +72,8 @@ func TestBlockedPreviewPlaysOnlyForItsAuthorAndReviewers(t *testing.T) {
 
 	blockLesson(reviewer, published.Lessons[0], "Unsafe dose.")
 
-	requestLessonPlayback(server.NewAnonymousClient(), published.Lessons[0]).RequireError(http.StatusForbidden, contract.ErrorCodeLessonBlocked)
+	requestLessonPlayback(server.NewAnonymousClient(), published.Lessons[0]).
+		RequireError(http.StatusForbidden, contract.ErrorCodeLessonBlocked)
 	requestLessonPlayback(published.Author.Client, published.Lessons[0]).RequireStatus(http.StatusOK)
 	requestLessonPlayback(reviewer.Client, published.Lessons[0]).RequireStatus(http.StatusOK)
 }
@@ -86,7 +88,8 @@ func TestBlockedVideoStaysBlockedInALaterRevisionUnderANewLessonID(t *testing.T)
 	revised := server.PublishDraft(server.SaveDraft(published))
 
 	assert.Equal(t, new("Unsafe dose."), getAuthoredCourse(revised).Revision.Modules[0].Lessons[1].BlockedReason)
-	requestLessonPlayback(server.CreateBuyer(revised.ID).Client, revised.Lessons[1]).RequireError(http.StatusForbidden, contract.ErrorCodeLessonBlocked)
+	requestLessonPlayback(server.CreateBuyer(revised.ID).Client, revised.Lessons[1]).
+		RequireError(http.StatusForbidden, contract.ErrorCodeLessonBlocked)
 }
 
 func TestBlockEndsWhenAReplacementVideoIsApproved(t *testing.T) {

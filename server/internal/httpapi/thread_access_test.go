@@ -58,7 +58,8 @@ func TestReviewerCannotWriteInAnOverdueThread(t *testing.T) {
 	path := apitest.GetThreadPath(f.askQuestion()) + "/messages"
 	f.Clock.Advance(49 * time.Hour)
 
-	f.CreateReviewer().Post(path, apitest.NewMessageRequest("Hello")).RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
+	f.CreateReviewer().Post(path, apitest.NewMessageRequest("Hello")).
+		RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
 }
 
 func TestMessagePhotoIsServedOnlyAtItsSignedURL(t *testing.T) {
@@ -72,7 +73,8 @@ func TestMessagePhotoIsServedOnlyAtItsSignedURL(t *testing.T) {
 	unsignedURL, _, _ := strings.Cut(signedURL, "?")
 
 	f.instructor.Get(signedURL).RequireStatus(http.StatusOK)
-	assert.Contains(t, []int{http.StatusForbidden, http.StatusUnprocessableEntity}, f.CreateBuyer(f.course.ID).Get(unsignedURL).Status)
+	assert.Contains(t, []int{http.StatusForbidden, http.StatusUnprocessableEntity},
+		f.CreateBuyer(f.course.ID).Get(unsignedURL).Status)
 }
 
 func TestPhotoOfAnotherUserCannotBeAttached(t *testing.T) {

@@ -28,7 +28,8 @@ func TestNonBuyerCannotAsk(t *testing.T) {
 	f := newThreadFixture(t)
 
 	for _, user := range []apitest.User{f.CreateLearner(), f.instructor} {
-		user.Post("/threads", apitest.NewThreadRequest(f.course.ID)).RequireError(http.StatusForbidden, contract.ErrorCodeNotEntitled)
+		user.Post("/threads", apitest.NewThreadRequest(f.course.ID)).
+			RequireError(http.StatusForbidden, contract.ErrorCodeNotEntitled)
 	}
 }
 

@@ -54,7 +54,8 @@ func closeThread(user apitest.User, thread contract.Thread) contract.Thread {
 }
 
 func markThreadRead(user apitest.User, thread contract.Thread, sequence int) {
-	user.Put(apitest.GetThreadPath(thread)+"/read-position", apitest.Object{"sequence": sequence}).RequireStatus(http.StatusNoContent)
+	user.Put(apitest.GetThreadPath(thread)+"/read-position", apitest.Object{"sequence": sequence}).
+		RequireStatus(http.StatusNoContent)
 }
 
 // listThreadIDs follows the cursor through pages of two. path ends with "?" or "&".

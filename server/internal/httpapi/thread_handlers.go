@@ -12,7 +12,9 @@ import (
 	"ensigo/server/internal/question"
 )
 
-func (s *Server) CreateThread(ctx context.Context, request contract.CreateThreadRequestObject) (contract.CreateThreadResponseObject, error) {
+func (s *Server) CreateThread(
+	ctx context.Context, request contract.CreateThreadRequestObject,
+) (contract.CreateThreadResponseObject, error) {
 	body, actor := request.Body, getActor(ctx)
 	view, err := s.services.Question.CreateThread(ctx, actor, question.ThreadInput{
 		ID: body.ID, CourseID: body.CourseID, LessonID: body.LessonID, PositionSec: getOrZero(body.PositionSec),
@@ -24,7 +26,9 @@ func (s *Server) CreateThread(ctx context.Context, request contract.CreateThread
 	return contract.CreateThread201JSONResponse(toThread(view, actor.UserID)), nil
 }
 
-func (s *Server) GetThread(ctx context.Context, request contract.GetThreadRequestObject) (contract.GetThreadResponseObject, error) {
+func (s *Server) GetThread(
+	ctx context.Context, request contract.GetThreadRequestObject,
+) (contract.GetThreadResponseObject, error) {
 	actor := getActor(ctx)
 	view, err := s.services.Question.GetThread(ctx, actor, request.ID)
 	if err != nil {
@@ -33,7 +37,9 @@ func (s *Server) GetThread(ctx context.Context, request contract.GetThreadReques
 	return contract.GetThread200JSONResponse(toThread(view, actor.UserID)), nil
 }
 
-func (s *Server) CloseThread(ctx context.Context, request contract.CloseThreadRequestObject) (contract.CloseThreadResponseObject, error) {
+func (s *Server) CloseThread(
+	ctx context.Context, request contract.CloseThreadRequestObject,
+) (contract.CloseThreadResponseObject, error) {
 	actor := getActor(ctx)
 	view, err := s.services.Question.CloseThread(ctx, actor, request.ID)
 	if err != nil {
@@ -42,27 +48,36 @@ func (s *Server) CloseThread(ctx context.Context, request contract.CloseThreadRe
 	return contract.CloseThread200JSONResponse(toThread(view, actor.UserID)), nil
 }
 
-func (s *Server) ListThreads(ctx context.Context, request contract.ListThreadsRequestObject) (contract.ListThreadsResponseObject, error) {
+func (s *Server) ListThreads(
+	ctx context.Context, request contract.ListThreadsRequestObject,
+) (contract.ListThreadsResponseObject, error) {
 	params, actor := request.Params, getActor(ctx)
-	page, err := s.services.Question.ListThreads(ctx, actor, params.CourseID, pagination.NewRequest(params.Cursor, params.Limit))
+	pageRequest := pagination.NewRequest(params.Cursor, params.Limit)
+	page, err := s.services.Question.ListThreads(ctx, actor, params.CourseID, pageRequest)
 	if err != nil {
 		return nil, err
 	}
 	return contract.ListThreads200JSONResponse(toThreadPage(page, actor.UserID)), nil
 }
 
-func (s *Server) ListInboxThreads(ctx context.Context, request contract.ListInboxThreadsRequestObject) (contract.ListInboxThreadsResponseObject, error) {
+func (s *Server) ListInboxThreads(
+	ctx context.Context, request contract.ListInboxThreadsRequestObject,
+) (contract.ListInboxThreadsResponseObject, error) {
 	params, actor := request.Params, getActor(ctx)
-	page, err := s.services.Question.ListInbox(ctx, actor, pagination.NewRequest(params.Cursor, params.Limit))
+	pageRequest := pagination.NewRequest(params.Cursor, params.Limit)
+	page, err := s.services.Question.ListInbox(ctx, actor, pageRequest)
 	if err != nil {
 		return nil, err
 	}
 	return contract.ListInboxThreads200JSONResponse(toThreadPage(page, actor.UserID)), nil
 }
 
-func (s *Server) ListOverdueThreads(ctx context.Context, request contract.ListOverdueThreadsRequestObject) (contract.ListOverdueThreadsResponseObject, error) {
+func (s *Server) ListOverdueThreads(
+	ctx context.Context, request contract.ListOverdueThreadsRequestObject,
+) (contract.ListOverdueThreadsResponseObject, error) {
 	params, actor := request.Params, getActor(ctx)
-	page, err := s.services.Question.ListOverdue(ctx, actor, pagination.NewRequest(params.Cursor, params.Limit))
+	pageRequest := pagination.NewRequest(params.Cursor, params.Limit)
+	page, err := s.services.Question.ListOverdue(ctx, actor, pageRequest)
 	if err != nil {
 		return nil, err
 	}
@@ -72,7 +87,9 @@ func (s *Server) ListOverdueThreads(ctx context.Context, request contract.ListOv
 	return contract.ListOverdueThreads200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-func (s *Server) GetThreadCounts(ctx context.Context, _ contract.GetThreadCountsRequestObject) (contract.GetThreadCountsResponseObject, error) {
+func (s *Server) GetThreadCounts(
+	ctx context.Context, _ contract.GetThreadCountsRequestObject,
+) (contract.GetThreadCountsResponseObject, error) {
 	counts, err := s.services.Question.GetCounts(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
@@ -101,7 +118,12 @@ func toThread(view question.ThreadView, readerID uuid.UUID) contract.Thread {
 		LastMessageAt: view.LastMessageAt,
 	}
 	if view.LessonTitle != nil {
-		thread.Lesson = &contract.ThreadLesson{ID: *view.LessonID, Title: *view.LessonTitle, Number: view.LessonNumber, PositionSec: view.PositionSec}
+		thread.Lesson = &contract.ThreadLesson{
+			ID:          *view.LessonID,
+			Title:       *view.LessonTitle,
+			Number:      view.LessonNumber,
+			PositionSec: view.PositionSec,
+		}
 	}
 	return thread
 }

@@ -28,7 +28,8 @@ func TestFirstReplyOfTheInstructorAnswersTheThread(t *testing.T) {
 	actual := getThread(f.learner, thread)
 	assert.Equal(t, contract.ThreadStatusAnswered, actual.Status)
 	assert.Equal(t, &expectedAnsweredAt, actual.AnsweredAt)
-	assert.ElementsMatch(t, []notification.Kind{notification.KindAnswer, notification.KindReply}, f.listNotificationKinds(f.learner, thread))
+	assert.ElementsMatch(t, []notification.Kind{notification.KindAnswer, notification.KindReply},
+		f.listNotificationKinds(f.learner, thread))
 }
 
 func TestSecondMessageOfTheLearnerLeavesTheThreadWaiting(t *testing.T) {
@@ -103,7 +104,8 @@ func TestMessageIDOfAnotherSenderIsAConflict(t *testing.T) {
 	thread := f.askQuestion()
 	request := contract.MessageRequest{ID: listMessages(f.learner, thread)[0].ID, Text: "Yes."}
 
-	f.instructor.Post(apitest.GetThreadPath(thread)+"/messages", request).RequireError(http.StatusConflict, contract.ErrorCodeIDConflict)
+	f.instructor.Post(apitest.GetThreadPath(thread)+"/messages", request).
+		RequireError(http.StatusConflict, contract.ErrorCodeIDConflict)
 }
 
 func TestConcurrentMessagesGetConsecutiveSequenceNumbers(t *testing.T) {
@@ -128,7 +130,8 @@ func TestBlankOrOverlongMessageIsRefused(t *testing.T) {
 	path := apitest.GetThreadPath(f.askQuestion()) + "/messages"
 
 	f.learner.Post(path, apitest.NewMessageRequest(" \u200b\n")).RequireFieldError("text", contract.FieldErrorCodeRequired)
-	f.learner.Post(path, apitest.NewMessageRequest(strings.Repeat("a", 2001))).RequireFieldError("text", contract.FieldErrorCodeTooLong)
+	f.learner.Post(path, apitest.NewMessageRequest(strings.Repeat("a", 2001))).
+		RequireFieldError("text", contract.FieldErrorCodeTooLong)
 }
 
 func TestClosedThreadRefusesNewMessages(t *testing.T) {
@@ -143,13 +146,14 @@ func TestClosedThreadRefusesNewMessages(t *testing.T) {
 func TestInstructorCannotCloseAThread(t *testing.T) {
 	f := newThreadFixture(t)
 
-	f.instructor.Post(apitest.GetThreadPath(f.askQuestion())+"/closure", nil).RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
+	f.instructor.Post(apitest.GetThreadPath(f.askQuestion())+"/closure", nil).
+		RequireError(http.StatusForbidden, contract.ErrorCodeForbidden)
 }
 
 func TestCourseShowsTheMedianAnswerTimeFromFiveAnswers(t *testing.T) {
 	f := newThreadFixture(t)
 	getMedianSec := func() *int {
-		return apitest.Decode[contract.CourseDetail](f.learner.Get("/courses/"+f.course.ID.String()), http.StatusOK).Instructor.MedianAnswerSec
+		return getCourseDetail(f.learner.Client, f.course).Instructor.MedianAnswerSec
 	}
 
 	for _, delayHours := range []time.Duration{40, 1, 3, 2, 30} {

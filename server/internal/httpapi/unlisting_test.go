@@ -76,5 +76,6 @@ func TestDeletedInstructorsSubmissionsLeaveTheReviewQueue(t *testing.T) {
 
 	author.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	assert.Empty(t, apitest.Decode[contract.PendingCoursePage](server.CreateReviewer().Get("/review/courses"), http.StatusOK).Items)
+	assert.Empty(t,
+		apitest.Decode[contract.PendingCoursePage](server.CreateReviewer().Get("/review/courses"), http.StatusOK).Items)
 }

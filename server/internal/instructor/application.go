@@ -32,7 +32,8 @@ const (
 var (
 	ErrReviewerCannotTeach = apperror.New(apperror.KindForbidden, "reviewer_cannot_teach", "a reviewer cannot apply to teach")
 	ErrApplicationRequired = apperror.New(apperror.KindForbidden, "application_required", "the user has not applied to teach")
-	ErrNotEditable         = apperror.New(apperror.KindConflict, "application_not_editable", "only a rejected application can be changed")
+	ErrNotEditable         = apperror.New(apperror.KindConflict, "application_not_editable",
+		"only a rejected application can be changed")
 )
 
 // Application is a user's request to teach. Once approved, it is their instructor profile.

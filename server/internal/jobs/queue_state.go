@@ -35,7 +35,8 @@ func (c *Client) ListQueueStates() ([]QueueState, error) {
 		if err != nil {
 			return nil, fmt.Errorf("inspect queue %s: %w", name, err)
 		}
-		states = append(states, QueueState{Name: name, PendingCount: info.Pending, ActiveCount: info.Active, OldestPendingAge: info.Latency})
+		states = append(states,
+			QueueState{Name: name, PendingCount: info.Pending, ActiveCount: info.Active, OldestPendingAge: info.Latency})
 	}
 	return states, nil
 }

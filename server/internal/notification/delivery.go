@@ -42,7 +42,13 @@ type recipient struct {
 // ListTasks returns the background tasks of this package.
 func (s *Service) ListTasks() []task.Definition {
 	return []task.Definition{
-		{Type: TaskDeliver, Run: s.deliverNotification, ListDueIDs: s.listDueIDs, ScanInterval: deliveryScanInterval, Timeout: deliveryTimeout},
+		{
+			Type:         TaskDeliver,
+			Run:          s.deliverNotification,
+			ListDueIDs:   s.listDueIDs,
+			ScanInterval: deliveryScanInterval,
+			Timeout:      deliveryTimeout,
+		},
 		task.NewSweep(TaskCheckReceipts, receiptScanInterval, s.checkReceipts),
 	}
 }
@@ -83,7 +89,8 @@ func (s *Service) claimAttempt(ctx context.Context, id uuid.UUID) (notification 
 
 func (s *Service) sendNotification(ctx context.Context, notification Notification) error {
 	var user recipient
-	if err := s.DB.WithContext(ctx).Table("users").Select("phone, language").Take(&user, "id = ?", notification.UserID).Error; err != nil {
+	err := s.DB.WithContext(ctx).Table("users").Select("phone, language").Take(&user, "id = ?", notification.UserID).Error
+	if err != nil {
 		return fmt.Errorf("find recipient: %w", err)
 	}
 	if user.Phone == nil {

@@ -93,7 +93,8 @@ func (s *Service) checkReceipts(ctx context.Context) error {
 	}
 	// Newest first, so that tickets which never get a receipt cannot fill every batch.
 	var tickets []pushTicket
-	err := db.Where("created_at <= ?", now.Add(-receiptDelay)).Order("created_at DESC").Limit(receiptBatchSize).Find(&tickets).Error
+	err := db.Where("created_at <= ?", now.Add(-receiptDelay)).
+		Order("created_at DESC").Limit(receiptBatchSize).Find(&tickets).Error
 	if err != nil || len(tickets) == 0 {
 		return err
 	}

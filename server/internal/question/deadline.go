@@ -49,7 +49,8 @@ func (s *Service) sendReminders(ctx context.Context) error {
 			if err != nil {
 				return err
 			}
-			if err := notification.Schedule(tx, thread.InstructorID, notification.NewReminder(thread.ID, offer.Title)); err != nil {
+			err = notification.Schedule(tx, thread.InstructorID, notification.NewReminder(thread.ID, offer.Title))
+			if err != nil {
 				return err
 			}
 		}

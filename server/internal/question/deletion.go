@@ -16,7 +16,8 @@ import (
 // the threads that they taught. Call it after locking the user's row and before deleting their photos.
 func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
 	// The instructor's photos are not the user's media, so the cleanup task would keep them for media.RetentionPeriod.
-	photoIDs := tx.Table("messages").Select("photo_id").Where("thread_id IN (SELECT id FROM threads WHERE learner_id = ?)", userID)
+	photoIDs := tx.Table("messages").Select("photo_id").
+		Where("thread_id IN (SELECT id FROM threads WHERE learner_id = ?)", userID)
 	if err := media.DiscardPhotos(tx, photoIDs); err != nil {
 		return err
 	}

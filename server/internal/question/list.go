@@ -53,7 +53,9 @@ func (s *Service) GetThread(ctx context.Context, actor account.Actor, id uuid.UU
 }
 
 // ListThreads returns the threads that actor asked, in one course or all, latest message first.
-func (s *Service) ListThreads(ctx context.Context, actor account.Actor, courseID *uuid.UUID, request pagination.Request) (pagination.Page[ThreadView], error) {
+func (s *Service) ListThreads(
+	ctx context.Context, actor account.Actor, courseID *uuid.UUID, request pagination.Request,
+) (pagination.Page[ThreadView], error) {
 	query := selectViews(s.DB.WithContext(ctx)).Where("t.learner_id = ?", actor.UserID)
 	if courseID != nil {
 		query = query.Where("t.course_id = ?", courseID)
@@ -65,7 +67,9 @@ func (s *Service) ListThreads(ctx context.Context, actor account.Actor, courseID
 }
 
 // ListInbox returns the threads of actor's courses: waiting ones by deadline, then unread follow-ups, then the rest.
-func (s *Service) ListInbox(ctx context.Context, actor account.Actor, request pagination.Request) (pagination.Page[ThreadView], error) {
+func (s *Service) ListInbox(
+	ctx context.Context, actor account.Actor, request pagination.Request,
+) (pagination.Page[ThreadView], error) {
 	key, hasCursor, err := pagination.DecodeCursor[inboxKey](request)
 	if err != nil {
 		return pagination.Page[ThreadView]{}, err
@@ -84,7 +88,9 @@ func (s *Service) ListInbox(ctx context.Context, actor account.Actor, request pa
 }
 
 // ListOverdue returns to a reviewer the waiting threads that are past their deadline, oldest first.
-func (s *Service) ListOverdue(ctx context.Context, actor account.Actor, request pagination.Request) (pagination.Page[ThreadView], error) {
+func (s *Service) ListOverdue(
+	ctx context.Context, actor account.Actor, request pagination.Request,
+) (pagination.Page[ThreadView], error) {
 	if err := actor.RequireRole(account.RoleReviewer); err != nil {
 		return pagination.Page[ThreadView]{}, err
 	}

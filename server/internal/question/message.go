@@ -41,7 +41,9 @@ type messageKey struct {
 }
 
 // ListMessages returns the messages of a thread that actor may read, newest first.
-func (s *Service) ListMessages(ctx context.Context, actor account.Actor, threadID uuid.UUID, request pagination.Request) (pagination.Page[Message], error) {
+func (s *Service) ListMessages(
+	ctx context.Context, actor account.Actor, threadID uuid.UUID, request pagination.Request,
+) (pagination.Page[Message], error) {
 	var page pagination.Page[Message]
 	key, hasCursor, err := pagination.DecodeCursor[messageKey](request)
 	if err != nil {

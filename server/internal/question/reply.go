@@ -17,7 +17,9 @@ import (
 )
 
 // CreateMessage adds a participant's message to a thread, or returns the message that has input.ID.
-func (s *Service) CreateMessage(ctx context.Context, actor account.Actor, threadID uuid.UUID, input MessageInput) (Message, error) {
+func (s *Service) CreateMessage(
+	ctx context.Context, actor account.Actor, threadID uuid.UUID, input MessageInput,
+) (Message, error) {
 	message, err := newMessage(actor, threadID, input)
 	if err != nil {
 		return Message{}, err

@@ -34,10 +34,12 @@ func (s *Service) sendOverdueReport(ctx context.Context) error {
 			return err
 		}
 		var views []ThreadView
-		if err := selectViews(tx).Scopes(filterOverdue).Order("t.due_at, t.id").Limit(maxReportLineCount).Find(&views).Error; err != nil {
+		err = selectViews(tx).Scopes(filterOverdue).Order("t.due_at, t.id").Limit(maxReportLineCount).Find(&views).Error
+		if err != nil {
 			return fmt.Errorf("find overdue threads: %w", err)
 		}
-		return s.Notifications.SendStaffMail(ctx, fmt.Sprintf("Ensigo overdue questions: %d", threadCount), formatReport(views, threadCount, now))
+		return s.Notifications.SendStaffMail(ctx, fmt.Sprintf("Ensigo overdue questions: %d", threadCount),
+			formatReport(views, threadCount, now))
 	})
 }
 

@@ -15,9 +15,11 @@ import (
 
 // Errors that a sender can act on.
 var (
-	ErrWaitingLimit          = apperror.New(apperror.KindConflict, "waiting_limit_reached", "the learner has 3 waiting threads in this course")
+	ErrWaitingLimit = apperror.New(apperror.KindConflict, "waiting_limit_reached",
+		"the learner has 3 waiting threads in this course")
 	ErrThreadClosed          = apperror.New(apperror.KindConflict, "thread_closed", "the thread is closed")
-	ErrInstructorUnavailable = apperror.New(apperror.KindConflict, "instructor_unavailable", "the instructor has deleted their account")
+	ErrInstructorUnavailable = apperror.New(apperror.KindConflict, "instructor_unavailable",
+		"the instructor has deleted their account")
 )
 
 // Service reads and writes threads.

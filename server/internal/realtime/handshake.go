@@ -80,7 +80,8 @@ func (h *Hub) authenticateConnection(ctx context.Context, connection *websocket.
 }
 
 func closeConnection(ctx context.Context, connection *websocket.Conn, code int) {
-	writeErr := connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""), time.Now().Add(writeTimeout))
+	writeErr := connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""),
+		time.Now().Add(writeTimeout))
 	// An error is normal here: the peer has often gone already.
 	slog.DebugContext(ctx, "socket closed", "code", code, "error", errors.Join(writeErr, connection.Close()))
 }

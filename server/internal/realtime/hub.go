@@ -48,7 +48,12 @@ type envelope struct {
 
 // NewHub returns a Hub whose Redis channel name starts with namespace.
 func NewHub(redisClient *redis.Client, namespace string, accounts *account.Service) *Hub {
-	return &Hub{redis: redisClient, channel: namespace + ":events", accounts: accounts, socketsByUserID: map[uuid.UUID][]*socket{}}
+	return &Hub{
+		redis:           redisClient,
+		channel:         namespace + ":events",
+		accounts:        accounts,
+		socketsByUserID: map[uuid.UUID][]*socket{},
+	}
 }
 
 // Publish implements question.EventPublisher.

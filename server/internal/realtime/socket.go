@@ -27,7 +27,12 @@ type socket struct {
 }
 
 func newSocket(connection *websocket.Conn, actor account.Actor) *socket {
-	return &socket{connection: connection, actor: actor, frames: make(chan []byte, maxQueuedFrameCount), closeCodes: make(chan int, 1)}
+	return &socket{
+		connection: connection,
+		actor:      actor,
+		frames:     make(chan []byte, maxQueuedFrameCount),
+		closeCodes: make(chan int, 1),
+	}
 }
 
 // sendFrame never blocks: it disconnects a consumer whose queue is full.

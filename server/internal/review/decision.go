@@ -54,7 +54,8 @@ func applyToApplication(tx *gorm.DB, record Record) (notice, error) {
 			return notice{}, err
 		}
 	}
-	return notice{application.UserID, notification.NewApplicationRejected()}, instructor.RejectApplication(tx, application, record.Reason)
+	err = instructor.RejectApplication(tx, application, record.Reason)
+	return notice{application.UserID, notification.NewApplicationRejected()}, err
 }
 
 func applyToCourse(tx *gorm.DB, record Record) (notice, error) {

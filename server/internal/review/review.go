@@ -80,7 +80,8 @@ func (s *Service) applyRecord(
 	if err != nil {
 		return err
 	}
-	record.ID, record.ReviewerID, record.Reason, record.DecidedAt = uuid.New(), actor.UserID, reason, database.GetTimestamp(s.Clock)
+	record.ID, record.ReviewerID, record.Reason = uuid.New(), actor.UserID, reason
+	record.DecidedAt = database.GetTimestamp(s.Clock)
 
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		notice, err := apply(tx, record)

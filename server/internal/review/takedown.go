@@ -16,7 +16,8 @@ import (
 
 // TakeDownCourse unlists a course. Its buyers keep it.
 func (s *Service) TakeDownCourse(ctx context.Context, actor account.Actor, courseID uuid.UUID, reason string) error {
-	return s.applyRecord(ctx, actor, newTakedown(SubjectCourse, courseID, reason), func(tx *gorm.DB, record Record) (notice, error) {
+	takedown := newTakedown(SubjectCourse, courseID, reason)
+	return s.applyRecord(ctx, actor, takedown, func(tx *gorm.DB, record Record) (notice, error) {
 		offer, err := course.TakeDownCourse(tx, courseID, record.Reason)
 		return notice{offer.InstructorID, notification.NewCourseUnlisted(courseID, offer.Title)}, err
 	})
@@ -24,7 +25,8 @@ func (s *Service) TakeDownCourse(ctx context.Context, actor account.Actor, cours
 
 // TakeDownLesson blocks a live lesson until its video is replaced. Learners see the reason.
 func (s *Service) TakeDownLesson(ctx context.Context, actor account.Actor, lessonID uuid.UUID, reason string) error {
-	return s.applyRecord(ctx, actor, newTakedown(SubjectLesson, lessonID, reason), func(tx *gorm.DB, record Record) (notice, error) {
+	takedown := newTakedown(SubjectLesson, lessonID, reason)
+	return s.applyRecord(ctx, actor, takedown, func(tx *gorm.DB, record Record) (notice, error) {
 		lesson, err := course.BlockLesson(tx, lessonID, record.Reason)
 		return notice{lesson.InstructorID, notification.NewLessonBlocked(lesson.CourseID, lesson.Title)}, err
 	})
@@ -32,7 +34,8 @@ func (s *Service) TakeDownLesson(ctx context.Context, actor account.Actor, lesso
 
 // TakeDownShort removes an approved short from the feed.
 func (s *Service) TakeDownShort(ctx context.Context, actor account.Actor, shortID uuid.UUID, reason string) error {
-	return s.applyRecord(ctx, actor, newTakedown(SubjectShort, shortID, reason), func(tx *gorm.DB, record Record) (notice, error) {
+	takedown := newTakedown(SubjectShort, shortID, reason)
+	return s.applyRecord(ctx, actor, takedown, func(tx *gorm.DB, record Record) (notice, error) {
 		removed, err := short.TakeDown(tx, shortID, record.Reason)
 		return notice{removed.AuthorID, notification.NewShortRemoved(removed.Title)}, err
 	})

@@ -59,7 +59,12 @@ type upload struct {
 func startUpload(owner apitest.User, source []byte) upload {
 	request := contract.UploadRequest{ID: uuid.New(), Kind: contract.VideoKindLesson, SizeBytes: int64(len(source))}
 	created := apitest.Decode[contract.Upload](owner.Post("/uploads", request), http.StatusCreated)
-	return upload{owner, request.ID, "/uploads/" + request.ID.String(), slices.Collect(slices.Chunk(source, created.ChunkSizeBytes))}
+	return upload{
+		owner,
+		request.ID,
+		"/uploads/" + request.ID.String(),
+		slices.Collect(slices.Chunk(source, created.ChunkSizeBytes)),
+	}
 }
 
 func (u upload) getState() contract.Upload {
@@ -80,7 +85,8 @@ func (u upload) finish() {
 
 func (d *deployment) waitUntilReady(video upload) {
 	d.t.Helper()
-	waitUntil(d.t, "the video is processed", func() bool { return video.getState().Video.MediaState != contract.MediaStateProcessing })
+	waitUntil(d.t, "the video is processed",
+		func() bool { return video.getState().Video.MediaState != contract.MediaStateProcessing })
 	require.Equal(d.t, contract.MediaStateReady, video.getState().Video.MediaState)
 }
 
@@ -95,8 +101,9 @@ func (d *deployment) publishCourse() apitest.Course {
 		course.Lessons = append(course.Lessons, contract.LessonDraft{ID: uuid.New(), Title: title, VideoID: &video.id})
 	}
 	request := contract.CourseRequest{ID: course.ID, Details: apitest.NewCourseDetails()}
+	created := apitest.Decode[contract.AuthoredCourse](author.Post("/instructor/courses", request), http.StatusCreated)
 	author.Put(course.GetAuthoringPath()+"/draft", contract.CourseDraft{
-		BaseVersion: apitest.Decode[contract.AuthoredCourse](author.Post("/instructor/courses", request), http.StatusCreated).Version,
+		BaseVersion: created.Version,
 		Details:     request.Details,
 		Modules:     []contract.ModuleDraft{{ID: uuid.New(), Title: "Getting started", Lessons: course.Lessons}},
 	}).RequireStatus(http.StatusOK)
@@ -117,7 +124,11 @@ func (d *deployment) publishCourse() apitest.Course {
 
 func newPurchaseRequest(course apitest.Course) contract.PurchaseRequest {
 	return contract.PurchaseRequest{
-		IdempotencyKey: "checkout", CourseID: course.ID, Network: contract.NetworkMTN, PayerPhone: learnerPhone, AmountUgx: apitest.CoursePriceUgx,
+		IdempotencyKey: "checkout",
+		CourseID:       course.ID,
+		Network:        contract.NetworkMTN,
+		PayerPhone:     learnerPhone,
+		AmountUgx:      apitest.CoursePriceUgx,
 	}
 }
 
@@ -128,7 +139,8 @@ func startPurchase(learner apitest.User, course apitest.Course) uuid.UUID {
 
 func (d *deployment) waitUntilSucceeded(learner apitest.User, purchaseID uuid.UUID) {
 	d.t.Helper()
-	waitUntil(d.t, "the purchase succeeds", func() bool { return learner.GetPurchase(purchaseID).Status == contract.PurchaseStatusSucceeded })
+	waitUntil(d.t, "the purchase succeeds",
+		func() bool { return learner.GetPurchase(purchaseID).Status == contract.PurchaseStatusSucceeded })
 }
 
 func (d *deployment) buyCourse(learner apitest.User, course apitest.Course) {
@@ -140,8 +152,13 @@ func (d *deployment) buyCourse(learner apitest.User, course apitest.Course) {
 // requirePlayback decodes the whole paid lesson with ffmpeg, from its signed playlist URL.
 func (d *deployment) requirePlayback(learner apitest.User, course apitest.Course) {
 	d.t.Helper()
-	playback := apitest.Decode[contract.Playback](learner.Get("/lessons/"+course.Lessons[1].ID.String()+"/playback"), http.StatusOK)
-	checksums, err := os.ReadFile(mediatest.RunFFmpeg(d.t, "frames.txt", "-xerror", "-i", playback.URL, "-map", "0:v", "-f", "framecrc"))
+	playback := apitest.Decode[contract.Playback](
+		learner.Get("/lessons/"+course.Lessons[1].ID.String()+"/playback"),
+		http.StatusOK,
+	)
+	checksums, err := os.ReadFile(
+		mediatest.RunFFmpeg(d.t, "frames.txt", "-xerror", "-i", playback.URL, "-map", "0:v", "-f", "framecrc"),
+	)
 	require.NoError(d.t, err)
 	require.Contains(d.t, string(checksums), "\n0, ", "no frame was decoded")
 }

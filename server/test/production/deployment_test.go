@@ -50,7 +50,8 @@ func startDeployment(t *testing.T) *deployment {
 
 	ports := porttest.FindFreePorts(t, 4)
 	getAddress := func(index int) string { return "127.0.0.1:" + ports[index] }
-	redisAddress, apiAddress, apiMetricsAddress, workerMetricsAddress := getAddress(0), getAddress(1), getAddress(2), getAddress(3)
+	redisAddress, apiAddress := getAddress(0), getAddress(1)
+	apiMetricsAddress, workerMetricsAddress := getAddress(2), getAddress(3)
 	d.url = "http://" + apiAddress
 
 	settings := map[string]string{

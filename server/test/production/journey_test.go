@@ -37,7 +37,8 @@ func TestLearnerSignsInBuysAndPlaysALesson(t *testing.T) {
 		assert.NotRegexp(t, `[" ]`+d.readFirstCode(learnerPhone)+`[" ]`, log)
 	})
 	t.Run("metrics cover requests, tasks, queues, payments and threads", func(t *testing.T) {
-		assert.Contains(t, d.readMetrics(d.api), `ensigo_http_request_duration_seconds_count{route="POST /v1/purchases",status="201"} 1`)
+		assert.Contains(t, d.readMetrics(d.api),
+			`ensigo_http_request_duration_seconds_count{route="POST /v1/purchases",status="201"} 1`)
 		workerMetrics := d.readMetrics(d.worker)
 		for _, expected := range []string{
 			`ensigo_task_duration_seconds_count{result="success",type="` + string(media.TaskTranscode),

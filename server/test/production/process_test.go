@@ -34,7 +34,13 @@ type process struct {
 
 // startProcess runs arguments until the test ends, and shows the output if the test fails.
 func startProcess(t *testing.T, address string, environment []string, arguments ...string) *process {
-	p := &process{t: t, arguments: arguments, environment: environment, address: address, logPath: filepath.Join(t.TempDir(), "log")}
+	p := &process{
+		t:           t,
+		arguments:   arguments,
+		environment: environment,
+		address:     address,
+		logPath:     filepath.Join(t.TempDir(), "log"),
+	}
 	t.Cleanup(func() {
 		p.kill()
 		if t.Failed() {

@@ -115,7 +115,8 @@ func postJSON[Data any](ctx context.Context, sender *Sender, operation string, p
 	if err != nil {
 		return result.Data, err
 	}
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, sender.baseURL+"/--/api/v2/push/"+operation, bytes.NewReader(body))
+	url := sender.baseURL + "/--/api/v2/push/" + operation
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, url, bytes.NewReader(body))
 	if err != nil {
 		return result.Data, err
 	}

@@ -69,13 +69,20 @@ func Start(t testing.TB) *Gateway {
 	ports := porttest.FindFreePorts(t, 4)
 	adminPort, smsboxPort, smscPort, sendsmsPort := ports[0], ports[1], ports[2], ports[3]
 	configPath := filepath.Join(directory, "kannel.conf")
-	require.NoError(t, os.WriteFile(configPath, fmt.Appendf(nil, configTemplate, adminPort, smsboxPort, smscPort, sendsmsPort), 0o600))
+	require.NoError(t,
+		os.WriteFile(configPath, fmt.Appendf(nil, configTemplate, adminPort, smsboxPort, smscPort, sendsmsPort), 0o600))
 
 	startProcess(t, directory, "Start-up done", "/usr/sbin/bearerbox", configPath)
 	startProcess(t, directory, "Connected to bearerbox", "/usr/sbin/smsbox", configPath)
-	smscLog := startProcess(t, directory, "Entering interactive mode", "/usr/lib/kannel/test/fakesmsc", "-H", "127.0.0.1", "-r", smscPort)
+	smscLog := startProcess(t, directory, "Entering interactive mode", "/usr/lib/kannel/test/fakesmsc", "-H", "127.0.0.1", "-r",
+		smscPort)
 	return &Gateway{
-		Config:  kannel.Config{URL: "http://127.0.0.1:" + sendsmsPort + "/cgi-bin/sendsms", Username: "ensigo", Password: "test", From: "Ensigo"},
+		Config: kannel.Config{
+			URL:      "http://127.0.0.1:" + sendsmsPort + "/cgi-bin/sendsms",
+			Username: "ensigo",
+			Password: "test",
+			From:     "Ensigo",
+		},
 		smscLog: smscLog,
 	}
 }
