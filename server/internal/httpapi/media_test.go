@@ -124,3 +124,17 @@ func TestCleanupKeepsReferencedMedia(t *testing.T) {
 	require.EqualValues(t, 3, server.DB.Find(&[]media.Video{}).RowsAffected)
 	require.EqualValues(t, 2, server.DB.Find(&[]media.Photo{}).RowsAffected)
 }
+
+func TestInstructorsPhotoIsDeletedWithTheLearnersThread(t *testing.T) {
+	server, author := startServerWithAuthor(t)
+	course := server.PublishCourse(author)
+	learner := server.CreateBuyer(course.ID)
+	photo := mediatest.UploadPhoto(t, server.Media, server.GetActor(author), media.PurposeMessage)
+	reply := contract.MessageRequest{ID: uuid.New(), PhotoID: &photo.ID}
+	author.Post(apitest.GetThreadPath(learner.AskQuestion(course.ID))+"/messages", reply).RequireStatus(http.StatusCreated)
+
+	learner.Delete("/me").RequireStatus(http.StatusNoContent)
+	server.RunEnqueuedTasks()
+
+	author.Get(server.Media.BuildPhotoURLs(photo).LargeURL).RequireStatus(http.StatusNotFound)
+}
