@@ -137,7 +137,8 @@ func (s *Server) GrantCourse(user User, courseID uuid.UUID) {
 		INSERT INTO purchases (
 			id, user_id, course_id, idempotency_key, reference, amount_ugx, network, status, created_at, expires_at, settled_at
 		) VALUES (
-			@PurchaseID, @UserID, @CourseID, gen_random_uuid(), gen_random_uuid(), 20000, 'MTN', 'succeeded', @GrantedAt, @GrantedAt, @GrantedAt
+			@PurchaseID, @UserID, @CourseID, gen_random_uuid(), gen_random_uuid(), 20000, 'MTN', 'succeeded',
+			@GrantedAt, @GrantedAt, @GrantedAt
 		)`, entitlement).Error)
 	_, err := playback.GrantEntitlement(s.DB, entitlement)
 	require.NoError(s.T, err)

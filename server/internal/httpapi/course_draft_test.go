@@ -168,7 +168,7 @@ func TestAuthoredListShowsEachCourseByItsLatestRevision(t *testing.T) {
 	server := apitest.NewServer(t)
 	author := server.CreateInstructor()
 	edited := retitleCourse(server, server.PublishCourse(author), "Second edition")
-	server.CreateBuyer(edited.ID)
+	server.BuyCourse(server.CreateLearner(), edited.ID)
 	server.Clock.Advance(time.Minute)
 	server.SubmitDraft(server.CreateDraft(author))
 

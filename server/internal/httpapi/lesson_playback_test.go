@@ -35,7 +35,8 @@ func TestNonBuyerGetsNoURLForAPaidLesson(t *testing.T) {
 	published := server.PublishCourse(author)
 	buyerOfAnotherCourse := server.CreateBuyer(server.PublishCourse(author).ID)
 
-	for _, client := range []apitest.Client{server.NewAnonymousClient(), buyerOfAnotherCourse.Client, server.CreateInstructor().Client} {
+	nonBuyers := []apitest.Client{server.NewAnonymousClient(), buyerOfAnotherCourse.Client, server.CreateInstructor().Client}
+	for _, client := range nonBuyers {
 		requestLessonPlayback(client, published.Lessons[1]).RequireError(http.StatusForbidden, contract.ErrorCodeNotEntitled)
 	}
 }

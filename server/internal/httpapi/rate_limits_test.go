@@ -21,7 +21,8 @@ func TestCostlyOperationsAreRateLimited(t *testing.T) {
 		t.Run(operationID, func(t *testing.T) {
 			t.Parallel()
 			operations := listContractOperations(t)
-			operation := operations[slices.IndexFunc(operations, func(o contractOperation) bool { return o.OperationID == operationID })]
+			index := slices.IndexFunc(operations, func(o contractOperation) bool { return o.OperationID == operationID })
+			operation := operations[index]
 			user := apitest.NewServer(t, apitest.Settings{setting: "1"}).CreateLearner()
 			path := operation.buildPath(operationCase{}, nil)
 			require.NotEqual(t, http.StatusTooManyRequests, user.Send(operation.method, path, nil).Status)

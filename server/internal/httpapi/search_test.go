@@ -105,7 +105,9 @@ func TestSearchTreatsOperatorsAsText(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.PublishCourse(server.CreateInstructor())
 
-	for _, query := range []string{"%", "_", "'", `\`, "x:* | !(", "example.org/o'x?y=1&z", "the", "🐔", "@user ?", strings.Repeat("zq", 60)} {
+	for _, query := range []string{
+		"%", "_", "'", `\`, "x:* | !(", "example.org/o'x?y=1&z", "the", "🐔", "@user ?", strings.Repeat("zq", 60),
+	} {
 		assert.Empty(t, searchCatalog(server, query), "query %q", query)
 	}
 }

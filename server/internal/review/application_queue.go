@@ -32,7 +32,8 @@ func (s *Service) ListPendingApplications(
 	db := s.DB.WithContext(ctx)
 	// A pending applicant's course has never been published, so it has exactly one revision.
 	query := db.Table("instructor_applications a").
-		Select("a.*, u.name AS applicant_name, u.phone AS applicant_phone, r.title AS first_course_title, r.status AS first_course_status").
+		Select(`a.*, u.name AS applicant_name, u.phone AS applicant_phone,
+			r.title AS first_course_title, r.status AS first_course_status`).
 		Joins("JOIN users u ON u.id = a.user_id").
 		Joins("LEFT JOIN course_revisions r ON r.course_id = a.first_course_id").
 		Where("a.status = 'pending'")
