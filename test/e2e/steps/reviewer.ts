@@ -1,0 +1,7 @@
+// The steps that a reviewer takes on screen.
+import type { Page } from '@playwright/test';
+
+export async function openQueue(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('tab', { name: /^Review/ }).click();
+  await page.getByRole('tab', { name }).click();
+}
