@@ -63,12 +63,13 @@ export async function saveContactSheet(browser: Browser, screenName: string, cap
     ({ state, image }) =>
       `<div>${state}<br><img srcset="data:image/png;base64,${image.toString('base64')} 2x"></div>`,
   );
-  const page = await browser.newPage({ deviceScaleFactor: 1 });
+  // The figures fill columns from the left, and the full-page capture grows to include them all.
+  const viewport = { width: 400, height: MAX_EXPANDED_HEIGHT + 24 };
+  const page = await browser.newPage({ viewport, deviceScaleFactor: 1 });
   await page.setContent(
-    `<body style="margin: 0"><main style="display: inline-flex; flex-flow: column wrap; gap: 8px; padding: 8px;
-      max-height: ${MAX_EXPANDED_HEIGHT + 24}px; background: gray; color: white; font: 14px/18px sans-serif"
-    >${figures.join('')}</main>`,
+    `<body style="margin: 0; height: 100vh; display: flex; flex-flow: column wrap; align-content: start;
+      gap: 8px; background: gray; color: white; font: 14px/18px sans-serif">${figures.join('')}</body>`,
   );
-  await page.locator('main').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${screenName}.png`) });
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${screenName}.png`), fullPage: true });
   await page.close();
 }
