@@ -35,7 +35,12 @@ func (s *Server) UploadVideo(user User, kind contract.VideoKind, source []byte) 
 func (s *Server) NewShortRequest(author User) contract.ShortRequest {
 	s.T.Helper()
 	video := mediatest.CreateVideo(s.T, s.DB, author.ID, media.KindShort)
-	return contract.ShortRequest{ID: uuid.New(), Title: "Check the brooder", Category: contract.CategoryPoultry, VideoID: video.ID}
+	return contract.ShortRequest{
+		ID:       uuid.New(),
+		Title:    "Check the brooder",
+		Category: contract.CategoryPoultry,
+		VideoID:  video.ID,
+	}
 }
 
 // SubmitShort creates a short in review.

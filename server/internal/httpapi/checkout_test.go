@@ -140,7 +140,8 @@ func TestPromptLimitEndsTenMinutesAfterTheFirstPrompt(t *testing.T) {
 		f.Clock.Advance(time.Minute)
 	}
 
-	refusal := f.buyer.Post("/purchases", f.request).RequireError(http.StatusTooManyRequests, contract.ErrorCodePromptLimitReached)
+	refusal := f.buyer.Post("/purchases", f.request).
+		RequireError(http.StatusTooManyRequests, contract.ErrorCodePromptLimitReached)
 	require.Equal(t, 300, *refusal.RetryAfterSec)
 
 	f.Clock.Advance(5 * time.Minute)

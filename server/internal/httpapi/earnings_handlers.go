@@ -13,7 +13,10 @@ import (
 	"ensigo/server/internal/payout"
 )
 
-func (s *Server) GetEarnings(ctx context.Context, _ contract.GetEarningsRequestObject) (contract.GetEarningsResponseObject, error) {
+func (s *Server) GetEarnings(
+	ctx context.Context,
+	_ contract.GetEarningsRequestObject,
+) (contract.GetEarningsResponseObject, error) {
 	summary, err := s.services.Payout.GetSummary(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err

@@ -58,7 +58,10 @@ func TestCourseSalesArePagedByGross(t *testing.T) {
 	f.BuyCourse(f.CreateLearner(), f.course.ID)
 
 	first := apitest.Decode[contract.CourseSalesPage](f.instructor.Get("/instructor/sales?limit=1"), http.StatusOK)
-	second := apitest.Decode[contract.CourseSalesPage](f.instructor.Get("/instructor/sales?cursor="+*first.NextCursor), http.StatusOK)
+	second := apitest.Decode[contract.CourseSalesPage](
+		f.instructor.Get("/instructor/sales?cursor="+*first.NextCursor),
+		http.StatusOK,
+	)
 
 	expected := contract.CourseSales{
 		CourseID: f.course.ID, CourseTitle: apitest.CourseTitle, SaleCount: 2, GrossUgx: 40_000, ShareUgx: 30_000,

@@ -21,7 +21,10 @@ func (s *Server) CreateUpload(
 	return contract.CreateUpload201JSONResponse(s.convertUpload(upload)), nil
 }
 
-func (s *Server) GetUpload(ctx context.Context, request contract.GetUploadRequestObject) (contract.GetUploadResponseObject, error) {
+func (s *Server) GetUpload(
+	ctx context.Context,
+	request contract.GetUploadRequestObject,
+) (contract.GetUploadResponseObject, error) {
 	upload, err := s.services.Media.GetUpload(ctx, getActor(ctx), request.ID)
 	if err != nil {
 		return nil, err
@@ -67,7 +70,10 @@ func (s *Server) GetVideoPlayback(
 	return contract.GetVideoPlayback200JSONResponse(convertPlayback(playback)), nil
 }
 
-func (s *Server) SavePhoto(ctx context.Context, request contract.SavePhotoRequestObject) (contract.SavePhotoResponseObject, error) {
+func (s *Server) SavePhoto(
+	ctx context.Context,
+	request contract.SavePhotoRequestObject,
+) (contract.SavePhotoResponseObject, error) {
 	purpose := media.PhotoPurpose(request.Params.Purpose)
 	photo, err := s.services.Media.SavePhoto(ctx, getActor(ctx), request.ID, purpose, request.Body)
 	if err != nil {

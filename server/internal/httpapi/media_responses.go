@@ -15,7 +15,13 @@ func (s *Server) convertThumbnail(key string) contract.Thumbnail {
 
 func (s *Server) convertPhoto(photo media.Photo) contract.Photo {
 	urls := s.services.Media.BuildPhotoURLs(photo)
-	return contract.Photo{ID: photo.ID, SmallURL: urls.SmallURL, LargeURL: urls.LargeURL, Width: photo.Width, Height: photo.Height}
+	return contract.Photo{
+		ID:       photo.ID,
+		SmallURL: urls.SmallURL,
+		LargeURL: urls.LargeURL,
+		Width:    photo.Width,
+		Height:   photo.Height,
+	}
 }
 
 func (s *Server) convertVideo(video media.Video) contract.Video {

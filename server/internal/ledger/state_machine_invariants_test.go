@@ -33,7 +33,12 @@ func (m *machine) checkInvariants(t *rapid.T) {
 	for _, transfer := range m.ListTransfers() {
 		isSent := slices.Contains(sentReferences, transfer.Reference)
 		require.False(t, transfer.Status == payout.StatusSent && !isSent, "%s is sent, but no money moved", transfer.Reference)
-		require.False(t, transfer.Status == payout.StatusFailed && isSent, "%s is failed, but its money moved", transfer.Reference)
+		require.False(
+			t,
+			transfer.Status == payout.StatusFailed && isSent,
+			"%s is failed, but its money moved",
+			transfer.Reference,
+		)
 	}
 }
 

@@ -112,7 +112,11 @@ func TestPhotoOverThePixelLimitIsRefusedFromItsHeader(t *testing.T) {
 	f := newFixture(t)
 	data := mediatest.GeneratePhoto(t)
 	const startOfFrame, dimensionsOffset = "\xff\xc0", 5
-	_, err := binary.Encode(data[bytes.Index(data, []byte(startOfFrame))+dimensionsOffset:], binary.BigEndian, []uint16{8000, 8000})
+	_, err := binary.Encode(
+		data[bytes.Index(data, []byte(startOfFrame))+dimensionsOffset:],
+		binary.BigEndian,
+		[]uint16{8000, 8000},
+	)
 	require.NoError(t, err)
 
 	_, err = f.savePhoto(media.PurposeFarm, data)

@@ -17,7 +17,13 @@ var forKeyShare = clause.Locking{Strength: "KEY SHARE"}
 
 // RequireOwnVideos returns the videos with the given ids, in any state. Unless each is a video of
 // kind that ownerID uploaded, the error names the request's field.
-func RequireOwnVideos(tx *gorm.DB, field string, ownerID uuid.UUID, kind VideoKind, ids ...uuid.UUID) (map[uuid.UUID]Video, error) {
+func RequireOwnVideos(
+	tx *gorm.DB,
+	field string,
+	ownerID uuid.UUID,
+	kind VideoKind,
+	ids ...uuid.UUID,
+) (map[uuid.UUID]Video, error) {
 	query := tx.Where("owner_id = ? AND kind = ? AND NOT is_discarded", ownerID, kind)
 	return requireRows(query, field, string(kind)+" video", ids, func(video Video) uuid.UUID { return video.ID })
 }

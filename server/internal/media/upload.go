@@ -82,7 +82,9 @@ func (s *Service) CompleteUpload(ctx context.Context, actor account.Actor, id uu
 		return Video{}, err
 	}
 	if missingCount := len(upload.MissingChunkIndexes); missingCount > 0 {
-		return Video{}, ErrUploadIncomplete.WithMessage(fmt.Sprintf("%d of %d chunks are missing", missingCount, upload.ChunkCount))
+		return Video{}, ErrUploadIncomplete.WithMessage(
+			fmt.Sprintf("%d of %d chunks are missing", missingCount, upload.ChunkCount),
+		)
 	}
 	db := s.db.WithContext(ctx)
 	result := selectOpenUpload(db, id).Update("state", StateProcessing)
@@ -135,7 +137,10 @@ func requireUploadQuota(tx *gorm.DB, userID, id uuid.UUID) error {
 		return err
 	}
 	var uploadCount int64
-	err := tx.Model(&Video{}).Where("owner_id = ? AND state = ? AND id <> ?", userID, StateUploading, id).Count(&uploadCount).Error
+	err := tx.Model(&Video{}).
+		Where("owner_id = ? AND state = ? AND id <> ?", userID, StateUploading, id).
+		Count(&uploadCount).
+		Error
 	if err != nil {
 		return err
 	}

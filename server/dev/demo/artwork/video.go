@@ -72,7 +72,8 @@ func RenderVideo(ctx context.Context, clip Clip) (video []byte, err error) {
 	}
 	defer func() { err = errors.Join(err, os.RemoveAll(directory)) }()
 	for name, layer := range map[string]image.Image{"background.png": background, "subject.png": subject} {
-		if err := imaging.Save(layer, filepath.Join(directory, name), imaging.PNGCompressionLevel(png.NoCompression)); err != nil {
+		path := filepath.Join(directory, name)
+		if err := imaging.Save(layer, path, imaging.PNGCompressionLevel(png.NoCompression)); err != nil {
 			return nil, err
 		}
 	}

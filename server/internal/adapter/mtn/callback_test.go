@@ -23,7 +23,9 @@ func (f fixture) getCallbackQuery(t *testing.T) url.Values {
 func TestCallbackYieldsTheReferenceAndNoResult(t *testing.T) {
 	f := newFixture(t)
 
-	actual, err := f.gateway.VerifyCallback(payment.Callback{Query: f.getCallbackQuery(t), Body: []byte(`{"status":"SUCCESSFUL"}`)})
+	actual, err := f.gateway.VerifyCallback(
+		payment.Callback{Query: f.getCallbackQuery(t), Body: []byte(`{"status":"SUCCESSFUL"}`)},
+	)
 
 	require.NoError(t, err)
 	require.Equal(t, payment.CallbackEvent{Reference: f.order.Reference}, actual)

@@ -14,7 +14,12 @@ import (
 )
 
 // configurationCodes come with HTTP 500, although they are permanent and create nothing.
-var configurationCodes = []string{"NOT_ALLOWED", "NOT_ALLOWED_TARGET_ENVIRONMENT", "INVALID_CALLBACK_URL_HOST", "INVALID_CURRENCY"}
+var configurationCodes = []string{
+	"NOT_ALLOWED",
+	"NOT_ALLOWED_TARGET_ENVIRONMENT",
+	"INVALID_CALLBACK_URL_HOST",
+	"INVALID_CURRENCY",
+}
 
 // submitOrder accepts only 202 as success, because MTN's firewall rejects requests with 200.
 func submitOrder(ctx context.Context, client *momohttp.Client, request momohttp.Request) (payment.Result, error) {

@@ -20,7 +20,13 @@ const (
 )
 
 // CreateVideo inserts a ready video that has no objects. Each override edits the row first.
-func CreateVideo(t testing.TB, db *gorm.DB, ownerID uuid.UUID, kind media.VideoKind, overrides ...func(*media.Video)) media.Video {
+func CreateVideo(
+	t testing.TB,
+	db *gorm.DB,
+	ownerID uuid.UUID,
+	kind media.VideoKind,
+	overrides ...func(*media.Video),
+) media.Video {
 	t.Helper()
 	id := uuid.New()
 	video := media.Video{
