@@ -35,11 +35,17 @@ type imageVariant struct {
 }
 
 var (
-	smallVariant = imageVariant{fileName: smallFileName, maxDimension: 480, maxBytes: 15_000}
 	// thumbnailVariants are downloaded while browsing, so even the large one has a low byte limit.
-	thumbnailVariants = []imageVariant{{fileName: largeFileName, maxDimension: 854, maxBytes: 50_000}, smallVariant}
+	thumbnailVariants = []imageVariant{
+		{fileName: largeFileName, maxDimension: 854, maxBytes: 50_000},
+		// A list row shows it at most 96 dp wide.
+		{fileName: smallFileName, maxDimension: 360, maxBytes: 9_000},
+	}
 	// photoVariants keep enough detail to diagnose a leaf or an animal.
-	photoVariants = []imageVariant{{fileName: largeFileName, maxDimension: 1600, maxBytes: 300_000}, smallVariant}
+	photoVariants = []imageVariant{
+		{fileName: largeFileName, maxDimension: 1600, maxBytes: 300_000},
+		{fileName: smallFileName, maxDimension: 480, maxBytes: 15_000},
+	}
 
 	supportedImageFormats = []string{"jpeg", "png", "webp"}
 	// Below the last quality, blocks are more visible than the blur of a smaller image.

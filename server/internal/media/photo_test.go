@@ -77,7 +77,7 @@ func TestThumbnailOfPureNoiseFitsTheByteBudgets(t *testing.T) {
 
 	small, large := f.processPhoto(media.PurposeThumbnail, mediatest.EncodeJPEG(t, noise))
 
-	require.LessOrEqual(t, len(small), 15_000)
+	require.LessOrEqual(t, len(small), 9_000)
 	require.LessOrEqual(t, len(large), 50_000)
 }
 
