@@ -33,7 +33,8 @@ const services: Services = {
   notifications: createNotificationService(),
   screenOrientation: createScreenOrientationService(),
   sharing: createSharingService(),
-  tokenStorage: createTokenStorageService(),
+  tokenStorage: createTokenStorageService('sessionToken'),
+  signedOutTokenStorage: createTokenStorageService('signedOutToken'),
 };
 
 registerRootComponent(() => <App services={services} />);

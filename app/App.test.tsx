@@ -1,6 +1,6 @@
 // The app as a whole: tabs by role, language, connectivity, links and the minimum version.
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import type { User, UserUpdate } from '../api/generated';
 import { checkReachability } from '../api/reachability';
@@ -59,6 +59,18 @@ test('the offline banner goes when the server answers again', async () => {
 
   fakeApi.isReachable = true;
   await act(checkReachability);
+
+  expect(screen.queryByText("You're offline")).toBeNull();
+});
+
+test('returning to the foreground while offline checks the server at once', async () => {
+  fakeApi.isReachable = false;
+  await openProfile();
+  await screen.findByText("You're offline");
+
+  fakeApi.isReachable = true;
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
+  await act(async () => listeners.forEach(([, listener]) => listener('active')));
 
   expect(screen.queryByText("You're offline")).toBeNull();
 });

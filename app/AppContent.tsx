@@ -2,6 +2,7 @@
 import { useIsUpdateRequired } from '../hooks/useClientConfig';
 import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
 import { useCourseLinkListener } from '../hooks/useCourseLinkListener';
+import { useDeferredSignOut } from '../hooks/useSession';
 import { useSessionStore, useUserStore } from '../stores/sessionStore';
 import { ProfileSetupScreen } from '../views/auth/ProfileSetupScreen';
 import { UpdateRequiredScreen } from '../views/auth/UpdateRequiredScreen';
@@ -11,6 +12,7 @@ import { SignedOutApp } from './SignedOutApp';
 export function AppContent() {
   useConnectivityMonitor();
   useCourseLinkListener();
+  useDeferredSignOut();
   const isUpdateRequired = useIsUpdateRequired();
   const hasToken = useSessionStore((state) => state.token !== null);
   const user = useUserStore((state) => state.user);

@@ -59,6 +59,8 @@ export function CodeField<Values extends FieldValues, Output>({
           ref={ref}
           aria-label={t('code.label')}
           value={code}
+          // A tap would otherwise leave the invisible caret between two digits.
+          selection={{ start: code.length, end: code.length }}
           onChangeText={changeCode}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

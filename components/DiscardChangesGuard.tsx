@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardChangesGuardProps {
-  /** Pass false while saving and once saved, so that the screen can close itself. */
+  /** Pass false once saved, so that the screen can close itself. */
   hasChanges: boolean;
 }
 

@@ -30,7 +30,8 @@ export function Notice({ message, title, tone = 'info', icon, action, className 
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      // Other tones can hold a countdown, which a screen reader would read out every second.
+      aria-live={tone === 'error' ? 'polite' : undefined}
       className={`flex-row gap-2.5 rounded-control p-3 ${className}`}
       style={{ backgroundColor: colors[container] }}
     >

@@ -1,4 +1,5 @@
 // Shows one photo over the whole screen, with zoom.
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,6 +21,7 @@ export function PhotoViewer({ url, onClose }: PhotoViewerProps) {
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <StatusBar style="light" />
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black', overflow: 'hidden' }}>
         <ZoomableImage url={url} accessibilityLabel={t('photo')} />
         <View className="absolute right-2" style={{ top: insets.top + 8 }}>

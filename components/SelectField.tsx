@@ -1,5 +1,5 @@
 // A form control that shows the current choice and opens a picker when pressed.
-import { Pressable } from 'react-native';
+import { Keyboard, Pressable } from 'react-native';
 
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -18,7 +18,11 @@ export function SelectField({ valueLabel, placeholder, onPress, ...fieldProps }:
       <Pressable
         role="button"
         aria-label={`${fieldProps.label}: ${valueLabel || placeholder}`}
-        onPress={onPress}
+        onPress={() => {
+          // A focused text field would bring the keyboard back when the picker closes.
+          Keyboard.dismiss();
+          onPress();
+        }}
         className={`min-h-control flex-row items-center gap-2 rounded-control bg-surface px-4 py-2 active:opacity-70 ${borderClass}`}
       >
         <Text className="flex-1" color={valueLabel ? 'onSurface' : 'onSurfaceVariant'}>

@@ -15,7 +15,7 @@ import { createBrowserMediaPickerService } from './services/mediaPicker';
 import { createBrowserNetworkService } from './services/network';
 import { createBrowserNotificationService } from './services/notifications';
 import { createBrowserTokenStorageService } from './services/tokenStorage';
-import { SERVER_URL_KEY } from './settings';
+import { SERVER_URL_KEY, TOKEN_KEY } from './settings';
 import { adaptVideoElements } from './videoElements';
 
 const services: Services = {
@@ -32,7 +32,8 @@ const services: Services = {
     shareText: async (text) => window.alert(text),
     openUrl: async (url) => void window.open(url),
   },
-  tokenStorage: createBrowserTokenStorageService(),
+  tokenStorage: createBrowserTokenStorageService(TOKEN_KEY),
+  signedOutTokenStorage: createBrowserTokenStorageService('preview.signedOutToken'),
 };
 
 window.chooseLanguage = chooseLanguage;

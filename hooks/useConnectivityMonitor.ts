@@ -4,7 +4,12 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { checkReachability } from '../api/reachability';
-import { setConnectionType, useConnectivityStore, useIsOffline } from '../stores/connectivityStore';
+import {
+  getIsOffline,
+  setConnectionType,
+  useConnectivityStore,
+  useIsOffline,
+} from '../stores/connectivityStore';
 import { useServices } from './useServices';
 
 const PROBE_INTERVAL_MS = 10_000;
@@ -34,9 +39,11 @@ export function useConnectivityMonitor(): void {
   }, [isConnectedWithoutServer]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      // Android cuts a background app's network, so the last check may have failed for that reason alone.
+      if (state === 'active' && getIsOffline()) void checkReachability();
+    });
     return () => subscription.remove();
   }, []);
 }

@@ -15,8 +15,8 @@ export function useCurrentUser(): User {
 }
 
 /** Refetches the user at start-up, on reconnecting and in the foreground, since staff change roles. */
-export function useCurrentUserSync(): void {
-  useQuery({
+export function useCurrentUserSync() {
+  return useQuery({
     queryKey: CURRENT_USER_KEY,
     queryFn: async ({ signal }) => {
       const user = await getCurrentUser({ signal });

@@ -1,12 +1,14 @@
 // The mutations that sign in, sign out and delete the account.
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { createSession, createSignInCode, deleteCurrentUser, deleteSession } from '../api/generated';
+import { createSession, createSignInCode, deleteCurrentUser } from '../api/generated';
 import { endSession, startSession } from '../api/session';
+import { revokeSession, revokeStoredSession } from '../api/sessionRevocation';
+import { useIsOffline } from '../stores/connectivityStore';
 import { chooseLanguage, useLanguageStore } from '../stores/languageStore';
+import { useSessionStore } from '../stores/sessionStore';
 import { useServices } from './useServices';
-
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 // Until the user chooses a language on this phone, the server keeps the one on their account.
 const getChosenLanguage = () => useLanguageStore.getState().chosenLanguage;
@@ -36,9 +38,29 @@ export function useSignIn() {
 export function useSignOut() {
   const services = useServices();
   return useMutation({
-    mutationFn: () => deleteSession({ timeout: SIGN_OUT_TIMEOUT_MS }),
-    onSettled: () => endSession(services),
+    mutationFn: async () => {
+      const { token } = useSessionStore.getState();
+      if (token) await revokeSession(token, services.signedOutTokenStorage).catch(services.reportError);
+      await endSession(services);
+    },
   });
+}
+
+/** Mount once. Completes a sign-out that did not reach the server, as soon as the phone is online. */
+export function useDeferredSignOut(): void {
+  const { signedOutTokenStorage, reportError } = useServices();
+  const isOffline = useIsOffline();
+  const currentToken = useSessionStore((state) => state.token);
+
+  // A change of `currentToken` can be a sign-out, which may have stored a token.
+  useEffect(() => {
+    if (isOffline) return;
+    const controller = new AbortController();
+    revokeStoredSession(signedOutTokenStorage, controller.signal).catch((error: unknown) => {
+      if (!controller.signal.aborted) reportError(error);
+    });
+    return () => controller.abort();
+  }, [currentToken, isOffline, reportError, signedOutTokenStorage]);
 }
 
 /** `onDeleted` runs after the screens have gone, when a callback passed to `mutate` no longer would. */

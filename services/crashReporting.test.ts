@@ -73,3 +73,11 @@ test('a console breadcrumb keeps its message and drops the logged objects', () =
     message: 'failed',
   });
 });
+
+test('the native SDKs record no breadcrumbs that could hold personal data', () => {
+  expect(getSentryOptions()).toMatchObject({
+    enableNetworkBreadcrumbs: false,
+    enableAutoBreadcrumbTracking: false,
+    enableSystemEventBreadcrumbs: false,
+  });
+});

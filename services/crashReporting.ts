@@ -18,8 +18,11 @@ export function startCrashReporting(dsn: string | undefined): void {
     sendDefaultPii: false,
     // Session pings would spend the user's data bundle.
     enableAutoSessionTracking: false,
-    // iOS would record signed URLs in native crash reports, which skip the two hooks below.
+    // Native crash reports skip the two hooks below, so the native SDKs must not record URLs and
+    // the titles of touched views (iOS) or the extras of system broadcasts (Android).
     enableNetworkBreadcrumbs: false,
+    enableAutoBreadcrumbTracking: false,
+    enableSystemEventBreadcrumbs: false,
     beforeSend: redactSensitiveData,
     beforeBreadcrumb: redactBreadcrumb,
   });

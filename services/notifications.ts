@@ -11,6 +11,8 @@ export interface NotificationService {
   getPushToken: () => Promise<string>;
   /** Calls `listener` for each tap, including the one that launched the app. Returns a function that unsubscribes. */
   subscribeToTaps: (listener: (data: Partial<NotificationData>) => void) => () => void;
+  /** Removes the app's notifications from the phone's tray. */
+  dismissAll: () => Promise<void>;
 }
 
 /** The server names this channel in every push. Android 13 shows no permission prompt until a channel exists. */
@@ -55,5 +57,7 @@ export function createNotificationService(): NotificationService {
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       return () => subscription.remove();
     },
+
+    dismissAll: Notifications.dismissAllNotificationsAsync,
   };
 }

@@ -19,4 +19,6 @@ export interface Services {
   screenOrientation: ScreenOrientationService;
   sharing: SharingService;
   tokenStorage: TokenStorageService;
+  /** Holds the token of a signed-out session until the server has ended it. */
+  signedOutTokenStorage: TokenStorageService;
 }

@@ -1,4 +1,4 @@
-// Keeps the session token in the phone's keychain or keystore.
+// Keeps a session token in the phone's keychain or keystore.
 import {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   deleteItemAsync,
@@ -12,14 +12,13 @@ export interface TokenStorageService {
   deleteToken: () => Promise<void>;
 }
 
-const TOKEN_KEY = 'sessionToken';
 // "This device only" keeps the token out of iOS backups.
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export function createTokenStorageService(): TokenStorageService {
+export function createTokenStorageService(key: string): TokenStorageService {
   return {
-    loadToken: () => getItemAsync(TOKEN_KEY, OPTIONS),
-    saveToken: (token) => setItemAsync(TOKEN_KEY, token, OPTIONS),
-    deleteToken: () => deleteItemAsync(TOKEN_KEY, OPTIONS),
+    loadToken: () => getItemAsync(key, OPTIONS),
+    saveToken: (token) => setItemAsync(key, token, OPTIONS),
+    deleteToken: () => deleteItemAsync(key, OPTIONS),
   };
 }

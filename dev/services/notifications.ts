@@ -8,5 +8,6 @@ export function createBrowserNotificationService(): NotificationService {
     requestPermission: async () => false,
     getPushToken: () => Promise.reject(new Error('the preview has no push token')),
     subscribeToTaps: () => () => {},
+    dismissAll: async () => {},
   };
 }

@@ -1,11 +1,10 @@
 // Stands in for the phone's keychain with localStorage.
 import type { TokenStorageService } from '../../services/tokenStorage';
-import { TOKEN_KEY } from '../settings';
 
-export function createBrowserTokenStorageService(): TokenStorageService {
+export function createBrowserTokenStorageService(key: string): TokenStorageService {
   return {
-    loadToken: async () => localStorage.getItem(TOKEN_KEY),
-    saveToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    loadToken: async () => localStorage.getItem(key),
+    saveToken: async (token) => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
   };
 }

@@ -10,6 +10,8 @@ export function createFakeNotificationService() {
     /** How the user answers the permission prompt. */
     isPromptAccepted: false,
     promptCount: 0,
+    /** The number of notifications in the tray. */
+    presentedCount: 0,
 
     hasPermission: async () => service.isGranted,
     async requestPermission() {
@@ -22,6 +24,7 @@ export function createFakeNotificationService() {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    dismissAll: async () => void (service.presentedCount = 0),
     tapNotification: (data: Partial<NotificationData>) => listeners.forEach((listener) => listener(data)),
   };
   return service;

@@ -49,6 +49,7 @@ export function createFakeServices() {
     screenOrientation: createFakeScreenOrientationService(),
     sharing: createFakeSharingService(),
     tokenStorage: createFakeTokenStorageService(),
+    signedOutTokenStorage: createFakeTokenStorageService(),
   } satisfies Services;
   return { ...services, reportedErrors };
 }

@@ -54,3 +54,12 @@ test('going back with unsaved input asks first', async () => {
 
   expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
 });
+
+test('going back during a save asks first', async () => {
+  fakeApi.on('PATCH /me', () => new Promise(() => {}));
+  await editName('Ruth');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});

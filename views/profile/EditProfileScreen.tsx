@@ -1,4 +1,5 @@
 // Edits the user's name, district and enterprises.
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '../../app/routes';
@@ -13,10 +14,16 @@ import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation(['profile', 'common']);
-  const { control, isSaving, hasUnsavedChanges, save } = useProfileForm(() => {
-    showToast(t('edit.saved'));
+  const { control, isSaving, isSaved, hasUnsavedChanges, save } = useProfileForm();
+  const savedMessage = t('edit.saved');
+
+  // In an effect, so that DiscardChangesGuard has rendered without changes first.
+  useEffect(() => {
+    if (!isSaved) return;
+    showToast(savedMessage);
     navigation.goBack();
-  });
+  }, [isSaved, navigation, savedMessage]);
+
   return (
     <FormScreen
       header={<ScreenHeader title={t('edit.title')} />}

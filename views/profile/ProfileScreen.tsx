@@ -1,15 +1,15 @@
 // The Profile tab: who is signed in, teaching, settings, support, sign-out and data deletion.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RefreshableScrollView } from '../../components/RefreshableScrollView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useCurrentUser, useCurrentUserSync } from '../../hooks/useCurrentUser';
 import { useServices } from '../../hooks/useServices';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
@@ -21,11 +21,12 @@ export function ProfileScreen() {
   const { t } = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const { refetch } = useCurrentUserSync();
   const { appVersion } = useServices();
   return (
     <Screen header={<TabHeader title={t('common:tabs.profile')} />}>
       <OfflineBanner detail={t('common:states.savedCopy')} />
-      <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-2">
+      <RefreshableScrollView onRefresh={refetch} contentClassName="gap-3 px-4 pb-6 pt-2">
         <ProfileCard user={user} onEdit={() => navigation.navigate('EditProfile')} />
         {user.role === 'learner' && (
           <TeachingCard
@@ -55,7 +56,7 @@ export function ProfileScreen() {
         <Text variant="metadata" className="mt-1 text-center">
           {t('version', { version: appVersion })}
         </Text>
-      </ScrollView>
+      </RefreshableScrollView>
     </Screen>
   );
 }

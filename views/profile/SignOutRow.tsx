@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { useSignOut } from '../../hooks/useSession';
+import { UnsentWorkNotice } from './UnsentWorkNotice';
 
 export function SignOutRow() {
   const { t } = useTranslation('profile');
@@ -22,7 +23,9 @@ export function SignOutRow() {
         isBusy={signOut.isPending}
         onConfirm={signOut.mutate}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <UnsentWorkNotice />
+      </ConfirmSheet>
     </>
   );
 }

@@ -17,7 +17,7 @@ const profileSchema = z.object({
 
 export type ProfileValues = z.infer<typeof profileSchema>;
 
-export function useProfileForm(onSaved?: () => void) {
+export function useProfileForm() {
   const { name, district, enterprises } = useCurrentUser();
   const update = useUpdateCurrentUser();
   const form = useForm<ProfileValues>({
@@ -28,9 +28,10 @@ export function useProfileForm(onSaved?: () => void) {
   return {
     control: form.control,
     isSaving: update.isPending,
-    hasUnsavedChanges: form.formState.isDirty && !update.isPending && !update.isSuccess,
+    isSaved: update.isSuccess,
+    hasUnsavedChanges: form.formState.isDirty && !update.isSuccess,
     save: form.handleSubmit((values) =>
-      update.mutate(values, { onSuccess: onSaved, onError: (error) => setFormErrors(form, error) }),
+      update.mutate(values, { onError: (error) => setFormErrors(form, error) }),
     ),
   };
 }
