@@ -13,6 +13,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 const (
@@ -43,6 +44,7 @@ func Open(ctx context.Context, url string, maxConnections int, clock clockwork.C
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
 		DisableAutomaticPing:   true,
+		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": buildLimit},
 	})
 }
 
