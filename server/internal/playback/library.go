@@ -33,6 +33,7 @@ const libraryColumns = `
 	progress.*`
 
 // The window count runs before LIMIT, so one pass over the lessons yields both the count and the next lesson.
+// The inner LIMIT forces a lookup by key: as a plain join, PostgreSQL rereads all of the user's progress for each course.
 const libraryJoins = `
 	JOIN courses c ON c.id = e.course_id
 	JOIN course_revisions r ON r.id = c.live_revision_id
@@ -42,7 +43,9 @@ const libraryJoins = `
 			CASE WHEN p.completed IS NOT TRUE AND b.video_id IS NULL THEN l.lesson_id END AS next_lesson_id,
 			l.title AS next_lesson_title
 		FROM revision_lessons l
-		LEFT JOIN lesson_progress p ON p.user_id = e.user_id AND p.lesson_id = l.lesson_id
+		LEFT JOIN LATERAL (
+			SELECT completed, watched_at FROM lesson_progress WHERE user_id = e.user_id AND lesson_id = l.lesson_id LIMIT 1
+		) p ON true
 		LEFT JOIN video_blocks b ON b.video_id = l.video_id
 		WHERE l.revision_id = r.id
 		ORDER BY p.completed IS TRUE OR b.video_id IS NOT NULL, p.watched_at DESC NULLS LAST, l.position
