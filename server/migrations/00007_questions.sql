@@ -35,6 +35,7 @@ CREATE TABLE threads (
 );
 CREATE INDEX threads_learner_idx ON threads (learner_id, last_message_at, id);
 CREATE INDEX threads_inbox_idx ON threads (instructor_id, inbox_group, inbox_order, id);
+CREATE INDEX threads_answers_idx ON threads (instructor_id, answered_at) INCLUDE (asked_at);
 CREATE INDEX threads_waiting_idx ON threads (due_at, id) WHERE status = 'waiting';
 CREATE INDEX threads_course_id_idx ON threads (course_id);
 CREATE INDEX threads_lesson_id_idx ON threads (lesson_id) WHERE lesson_id IS NOT NULL;

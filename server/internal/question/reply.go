@@ -16,6 +16,9 @@ import (
 	"ensigo/server/internal/notification"
 )
 
+// recentAnswerCount is how many of an instructor's latest answers their median answer time covers.
+const recentAnswerCount = 100
+
 // CreateMessage adds a participant's message to a thread, or returns the message that has input.ID.
 func (s *Service) CreateMessage(
 	ctx context.Context, actor account.Actor, threadID uuid.UUID, input MessageInput,
@@ -91,9 +94,11 @@ func updateAnswerTime(tx *gorm.DB, instructorID uuid.UUID) error {
 		INSERT INTO instructor_answer_times (instructor_id, answered_count, median_sec)
 		SELECT instructor_id, count(*),
 		       greatest(0, extract(epoch FROM percentile_cont(0.5) WITHIN GROUP (ORDER BY answered_at - asked_at)))
-		FROM threads
-		WHERE instructor_id = ? AND answered_at IS NOT NULL
+		FROM (
+			SELECT instructor_id, asked_at, answered_at FROM threads
+			WHERE instructor_id = ? AND answered_at IS NOT NULL ORDER BY answered_at DESC LIMIT ?
+		) recent_answers
 		GROUP BY instructor_id
 		ON CONFLICT (instructor_id) DO UPDATE SET answered_count = excluded.answered_count, median_sec = excluded.median_sec`,
-		instructorID).Error
+		instructorID, recentAnswerCount).Error
 }
