@@ -31,7 +31,7 @@ const authoredSummaryColumns = `
 		SELECT v.poster_key FROM revision_lessons l JOIN videos v ON v.id = l.video_id
 		WHERE l.revision_id = r.id AND l.position = 0
 	)) AS thumbnail_key,
-	(SELECT count(*) FROM entitlements WHERE course_id = c.id) AS learner_count`
+	coalesce((SELECT sale_count FROM course_sales WHERE course_id = c.id), 0) AS learner_count`
 
 // latestRevisionJoin joins courses c to r, the open revision of each or else its live revision.
 const latestRevisionJoin = `

@@ -10,7 +10,7 @@ import (
 	"gorm.io/gorm"
 )
 
-// Violation is one row that breaks an invariant. Subject is a payment's reference or a user's ID.
+// Violation is one row that breaks an invariant. Subject is a payment's reference, or the ID of a user or course.
 type Violation struct {
 	Invariant string
 	Subject   string

@@ -25,6 +25,8 @@ func TestAuditNamesEachKindOfViolation(t *testing.T) {
 		"is the sum of its instructor's earning": `
 			UPDATE transfers SET status = 'failed', settled_at = created_at WHERE kind = 'payout'`,
 		"share equals paid plus queued": "UPDATE earnings SET payout_id = NULL",
+		"the sales totals of a course":  "DELETE FROM course_sales",
+		"weekly earnings add up":        "UPDATE weekly_earnings SET share_ugx = 1",
 		"a reference belongs to one payment": `
 			UPDATE transfers SET reference = (SELECT reference FROM purchases LIMIT 1) WHERE kind = 'payout'`,
 		"a queued transfer has a next check": "UPDATE transfers SET next_check_at = NULL",

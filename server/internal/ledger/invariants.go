@@ -54,6 +54,20 @@ var invariants = []struct {
 			UNION ALL SELECT user_id, -amount_ugx FROM transfers WHERE kind = 'payout' AND status <> 'failed'
 		) AS amounts GROUP BY user_id HAVING sum(difference_ugx) <> 0`},
 
+	{"the sales totals of a course are the sums of its earnings", `
+		SELECT course_id FROM course_sales AS totals
+		FULL JOIN (
+			SELECT course_id, count(*) AS sale_count, sum(gross_ugx) AS gross_ugx, sum(share_ugx) AS share_ugx
+			FROM earnings GROUP BY course_id
+		) AS sums USING (course_id)
+		WHERE (totals.sale_count, totals.gross_ugx, totals.share_ugx)
+		      IS DISTINCT FROM (sums.sale_count, sums.gross_ugx, sums.share_ugx)`},
+
+	{"an instructor's weekly earnings add up to their share", `
+		SELECT instructor_id FROM (
+			SELECT instructor_id, share_ugx FROM earnings UNION ALL SELECT instructor_id, -share_ugx FROM weekly_earnings
+		) AS amounts GROUP BY instructor_id HAVING sum(share_ugx) <> 0`},
+
 	{"a reference belongs to one payment", `
 		SELECT reference FROM payments GROUP BY reference HAVING count(*) > 1`},
 

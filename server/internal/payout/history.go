@@ -34,10 +34,8 @@ func (s *Service) ListCourseSales(
 	if err != nil {
 		return pagination.Page[CourseSales]{}, err
 	}
-	totals := s.DB.Model(&Earning{}).
-		Select("course_id, count(*) AS sale_count, sum(gross_ugx)::bigint AS gross_ugx, sum(share_ugx) AS share_ugx").
-		Where("instructor_id = ?", actor.UserID).Group("course_id")
-	query := s.DB.WithContext(ctx).Table("(?) AS totals", totals).
+	query := s.DB.WithContext(ctx).Table("course_sales AS totals").
+		Where("totals.instructor_id = ?", actor.UserID).
 		Select("totals.*, course_revisions.title AS course_title").
 		Joins("JOIN courses ON courses.id = totals.course_id").
 		Joins("JOIN course_revisions ON course_revisions.id = courses.live_revision_id")

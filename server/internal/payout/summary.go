@@ -34,18 +34,23 @@ type Summary struct {
 	Weeks       []WeeklyEarning
 }
 
+// totalsQuery reads no row of earnings. The ledger audit checks that it agrees with them.
+const totalsQuery = `
+	SELECT *, share_ugx - paid_ugx - queued_ugx AS pending_ugx
+	FROM (
+		SELECT coalesce(sum(gross_ugx), 0) AS gross_ugx, coalesce(sum(share_ugx), 0) AS share_ugx
+		FROM course_sales WHERE instructor_id = ?
+	) sales, (
+		SELECT coalesce(sum(amount_ugx) FILTER (WHERE status = 'sent'), 0) AS paid_ugx,
+		       coalesce(sum(amount_ugx) FILTER (WHERE status = 'queued'), 0) AS queued_ugx
+		FROM transfers WHERE user_id = ? AND kind = 'payout'
+	) payouts`
+
 // GetSummary returns the caller's own earnings, which are zero for someone with no sale.
 func (s *Service) GetSummary(ctx context.Context, actor account.Actor) (Summary, error) {
 	now := s.Clock.Now()
 	summary := Summary{NextBatchAt: GetNextBatchTime(now)}
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT coalesce(sum(gross_ugx), 0) AS gross_ugx,
-		       coalesce(sum(share_ugx), 0) AS share_ugx,
-		       coalesce(sum(share_ugx) FILTER (WHERE transfers.status = 'sent'), 0) AS paid_ugx,
-		       coalesce(sum(share_ugx) FILTER (WHERE transfers.status = 'queued'), 0) AS queued_ugx,
-		       coalesce(sum(share_ugx) FILTER (WHERE payout_id IS NULL), 0) AS pending_ugx
-		FROM earnings LEFT JOIN transfers ON transfers.id = payout_id AND transfers.user_id = instructor_id
-		WHERE instructor_id = ?`, actor.UserID).Scan(&summary.Totals).Error
+	err := s.DB.WithContext(ctx).Raw(totalsQuery, actor.UserID, actor.UserID).Scan(&summary.Totals).Error
 	if err != nil {
 		return Summary{}, fmt.Errorf("sum earnings: %w", err)
 	}
@@ -56,13 +61,11 @@ func (s *Service) GetSummary(ctx context.Context, actor account.Actor) (Summary,
 func (s *Service) listWeeklyEarnings(ctx context.Context, actor account.Actor, now time.Time) ([]WeeklyEarning, error) {
 	firstWeekStart := getWeekStart(now).Add(-(summaryWeekCount - 1) * week)
 	var rows []WeeklyEarning
-	err := s.DB.WithContext(ctx).Model(&Earning{}).
-		Select("date_bin('7 days', created_at, ?) AS start_date, sum(share_ugx) AS share_ugx", firstWeekStart).
-		Where("instructor_id = ?", actor.UserID).
-		Where("created_at >= ? AND created_at < ?", firstWeekStart, firstWeekStart.Add(summaryWeekCount*week)).
-		Group("start_date").Scan(&rows).Error
+	err := s.DB.WithContext(ctx).Select("start_date", "share_ugx").
+		Where("instructor_id = ? AND start_date BETWEEN ? AND ?", actor.UserID, firstWeekStart, getWeekStart(now)).
+		Find(&rows).Error
 	if err != nil {
-		return nil, fmt.Errorf("sum weekly earnings: %w", err)
+		return nil, fmt.Errorf("find weekly earnings: %w", err)
 	}
 
 	weeks := make([]WeeklyEarning, summaryWeekCount)
