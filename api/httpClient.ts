@@ -6,6 +6,7 @@ import { expireSession, useSessionStore } from '../stores/sessionStore';
 import { convertToApiError } from './apiError';
 import { axiosInstance, getApiUrl } from './axiosInstance';
 import { checkReachability } from './reachability';
+import { fetchWithRevalidation } from './revalidation';
 
 /** `options` overrides the generated `config`, for example with `signal` or `timeout`. */
 export async function sendRequest<Body>(
@@ -14,15 +15,19 @@ export async function sendRequest<Body>(
 ): Promise<Body> {
   const { token } = useSessionStore.getState();
   const authorization = token ? { Authorization: `Bearer ${token}` } : {};
+  const request = {
+    baseURL: getApiUrl(),
+    ...config,
+    ...options,
+    headers: { ...authorization, ...config.headers, ...options?.headers },
+  };
   try {
-    const response = await axiosInstance.request<Body>({
-      baseURL: getApiUrl(),
-      ...config,
-      ...options,
-      headers: { ...authorization, ...config.headers, ...options?.headers },
-    });
+    const body =
+      request.method === 'GET'
+        ? await fetchWithRevalidation<Body>(request)
+        : (await axiosInstance.request<Body>(request)).data;
     setServerReachable(true);
-    return response.data;
+    return body;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     const apiError = convertToApiError(error);

@@ -6,10 +6,12 @@ import { resetAccountStores } from '../stores/accountStore';
 import { useSessionStore, useUserStore } from '../stores/sessionStore';
 import type { Session } from './generated';
 import { queryClient } from './queryClient';
+import { clearSavedResponses } from './revalidation';
 
 async function clearAccountData(services: Services): Promise<void> {
   resetAccountStores();
   queryClient.clear();
+  clearSavedResponses();
   await Promise.all([
     services.files.deleteAllFiles(),
     Image.clearMemoryCache(),
