@@ -14,7 +14,11 @@ import type {
 import type { Account, DevServer } from '../harness/devServer';
 import { uploadVideo } from './media';
 
-type CourseOptions = Partial<CourseDetails> & { lessonTitles?: string[] };
+type CourseOptions = Partial<CourseDetails> & {
+  lessonTitles?: string[];
+  /** A ready video for every lesson to share. */
+  videoId?: string;
+};
 
 const DEFAULT_DETAILS: CourseDetails = {
   title: 'Your first 500 layers',
@@ -27,7 +31,11 @@ const DEFAULT_DETAILS: CourseDetails = {
 /** Creates a draft with one module, whose lessons are ready. */
 export async function createDraftCourse(
   author: Account,
-  { lessonTitles = ['What 500 layers really cost', 'Building the house'], ...overrides }: CourseOptions = {},
+  {
+    lessonTitles = ['What 500 layers really cost', 'Building the house'],
+    videoId,
+    ...overrides
+  }: CourseOptions = {},
 ): Promise<AuthoredCourse> {
   const details = { ...DEFAULT_DETAILS, ...overrides };
   const { id, version } = await author.post<AuthoredCourse>('/instructor/courses', {
@@ -38,7 +46,7 @@ export async function createDraftCourse(
     lessonTitles.map(async (title) => ({
       id: randomUUID(),
       title,
-      videoId: await uploadVideo(author, 'lesson'),
+      videoId: videoId ?? (await uploadVideo(author, 'lesson')),
     })),
   );
   const draft: CourseDraft = {

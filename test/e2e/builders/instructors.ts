@@ -44,15 +44,21 @@ export async function createInstructor(server: DevServer, profile: UserUpdate = 
 export async function submitShort(
   author: Account,
   title = 'Stake tomatoes with banana fibre',
+  videoPath?: string,
 ): Promise<string> {
   const id = randomUUID();
-  const videoId = await uploadVideo(author, 'short');
+  const videoId = await uploadVideo(author, 'short', videoPath);
   await author.post('/instructor/shorts', { id, title, category: 'horticulture', videoId });
   return id;
 }
 
-export async function publishShort(server: DevServer, author: Account, title?: string): Promise<string> {
-  const id = await submitShort(author, title);
+export async function publishShort(
+  server: DevServer,
+  author: Account,
+  title?: string,
+  videoPath?: string,
+): Promise<string> {
+  const id = await submitShort(author, title, videoPath);
   await approveQueuedItem(server, 'shorts', id);
   return id;
 }

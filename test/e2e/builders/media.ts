@@ -32,6 +32,10 @@ export async function uploadVideo(owner: Account, kind: VideoKind, videoPath = V
   return id;
 }
 
-export async function uploadPhoto(owner: Account, purpose: PhotoPurpose): Promise<Photo> {
-  return owner.put<Photo>(`/photos/${randomUUID()}?purpose=${purpose}`, await readFile(PHOTO_PATH));
+export async function uploadPhoto(
+  owner: Account,
+  purpose: PhotoPurpose,
+  photoPath = PHOTO_PATH,
+): Promise<Photo> {
+  return owner.put<Photo>(`/photos/${randomUUID()}?purpose=${purpose}`, await readFile(photoPath));
 }
