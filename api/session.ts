@@ -14,6 +14,7 @@ async function clearAccountData(services: Services): Promise<void> {
   clearSavedResponses();
   await Promise.all([
     services.files.deleteAllFiles(),
+    services.notifications.dismissAll(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]).catch(services.reportError);
