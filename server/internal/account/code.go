@@ -23,8 +23,8 @@ const (
 	codeDigitCount = 6
 	codeValueCount = 1_000_000
 	codeLifetime   = 10 * time.Minute
-	// codeHashCost is low because no cost protects a million values; the keyed digest does.
-	codeHashCost = 6
+	// codeHashCost is the minimum because no cost protects a million values; the keyed digest does.
+	codeHashCost = bcrypt.MinCost
 )
 
 type oneTimeCode struct {

@@ -19,7 +19,7 @@ func toParameterError(name string, err error) apperror.FieldError {
 	if errors.Is(err, openapi3filter.ErrInvalidRequired) {
 		return apperror.FieldError{Field: name, Code: "required", Message: "is missing"}
 	}
-	return apperror.FieldError{Field: name, Code: "invalid", Message: "is empty, or out of range for its type"}
+	return apperror.FieldError{Field: name, Code: "invalid", Message: "cannot be parsed as its type"}
 }
 
 func toBodyErrors(err error) []apperror.FieldError {

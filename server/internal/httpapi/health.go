@@ -17,8 +17,8 @@ const readinessTimeout = 2 * time.Second
 // RegisterHealthRoutes adds /healthz and /readyz. Readiness needs PostgreSQL and not Redis,
 // since sign-in, browsing, playback and callbacks work without Redis.
 func RegisterHealthRoutes(router gin.IRouter, db *gorm.DB) {
-	router.GET("/healthz", func(c *gin.Context) { c.String(http.StatusOK, "ok") })
-	router.GET("/readyz", func(c *gin.Context) {
+	router.Match(readMethods, "/healthz", func(c *gin.Context) { c.String(http.StatusOK, "ok") })
+	router.Match(readMethods, "/readyz", func(c *gin.Context) {
 		ctx, cancel := context.WithTimeout(c.Request.Context(), readinessTimeout)
 		defer cancel()
 		if err := db.WithContext(ctx).Exec("SELECT 1").Error; err != nil {

@@ -90,3 +90,12 @@ func TestServerWithoutPostgreSQLIsLiveAndNotReady(t *testing.T) {
 	client.Get(server.URL + "/healthz").RequireStatus(http.StatusOK)
 	client.Get(server.URL+"/readyz").RequireError(http.StatusServiceUnavailable, contract.ErrorCodeServiceUnavailable)
 }
+
+func TestHealthChecksAnswerAHeadRequest(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for _, path := range []string{"/healthz", "/readyz"} {
+		server.NewAnonymousClient().Send(http.MethodHead, server.URL+path, nil).RequireStatus(http.StatusOK)
+	}
+}

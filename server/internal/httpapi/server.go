@@ -32,6 +32,8 @@ const minCompressedSize = 300
 
 var compressedContentTypes = []string{"application/json", "application/vnd.apple.mpegurl", "text/html"}
 
+var readMethods = []string{http.MethodGet, http.MethodHead}
+
 // Services are the domain services that handlers call.
 type Services struct {
 	Notifications *notification.Service
@@ -91,7 +93,7 @@ func NewHandler(options Options) (http.Handler, error) {
 	RegisterHealthRoutes(plainRoutes, options.DB)
 	server.registerMediaRoutes(plainRoutes)
 	server.registerPaymentRoutes(plainRoutes)
-	plainRoutes.GET(sharePathPrefix+":id", server.serveSharePage)
+	plainRoutes.Match(readMethods, sharePathPrefix+":id", server.serveSharePage)
 	plainRoutes.GET(api.BasePath+"/events", server.serveEventSocket)
 
 	compress, err := gzhttp.NewWrapper(
@@ -108,7 +110,8 @@ func (s *Server) registerContractRoutes(router *gin.Engine) error {
 		return err
 	}
 	group := router.Group(api.BasePath,
-		operations.prepareRequest, s.authenticateCaller, s.newRateLimiter(), validateRequest, respondConditionally)
+		operations.prepareRequest, s.authenticateCaller, s.newRateLimiter(),
+		dropEmptyParameters, validateRequest, respondConditionally)
 	middleware := []contract.StrictMiddlewareFunc{detachContext}
 	handler := contract.NewStrictHandlerWithOptions(s, middleware, contract.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,

@@ -6,8 +6,7 @@ import (
 	"bytes"
 	"errors"
 	"io"
-	"net/url"
-	"strconv"
+	"maps"
 	"strings"
 	"unicode/utf8"
 
@@ -38,6 +37,13 @@ func validateID(text string) error {
 		return errors.New("must be a non-nil UUID in its hyphenated form")
 	}
 	return nil
+}
+
+// dropEmptyParameters makes `?category=` mean the same as no category.
+func dropEmptyParameters(c *gin.Context) {
+	query := c.Request.URL.Query()
+	maps.DeleteFunc(query, func(_ string, values []string) bool { return strings.Join(values, "") == "" })
+	c.Request.URL.RawQuery = query.Encode()
 }
 
 // validateRequest leaves a binary body unread, so that its handler can stream it.
@@ -91,47 +97,4 @@ func validateJSONBody(input *openapi3filter.RequestValidationInput, body *openap
 		return findNULStrings(validated.ValidatedValue(), ""), nil
 	}
 	return nil, nil
-}
-
-// findNULStrings reports the strings in a decoded JSON value that PostgreSQL cannot store.
-func findNULStrings(value any, path string) []apperror.FieldError {
-	var fieldErrors []apperror.FieldError
-	switch value := value.(type) {
-	case string:
-		if !isStorableText(value) {
-			return []apperror.FieldError{newTextError(strings.TrimPrefix(path, "."))}
-		}
-	case []any:
-		for index, element := range value {
-			fieldErrors = append(fieldErrors, findNULStrings(element, path+"."+strconv.Itoa(index))...)
-		}
-	case map[string]any:
-		for name, property := range value {
-			fieldErrors = append(fieldErrors, findNULStrings(property, path+"."+name)...)
-		}
-	}
-	return fieldErrors
-}
-
-// checkURLText refuses, on every route, a path or query that PostgreSQL cannot take as text.
-func checkURLText(c *gin.Context) {
-	query, err := url.ParseQuery(c.Request.URL.RawQuery)
-	if err != nil || !isStorableText(c.Request.URL.Path) {
-		writeError(c, errMalformed.WithMessage("the URL must be percent-encoded UTF-8 without NUL"))
-		return
-	}
-	for name, values := range query {
-		if !isStorableText(strings.Join(values, " ")) {
-			writeError(c, apperror.ErrValidation.WithFieldErrors(newTextError(name)))
-			return
-		}
-	}
-}
-
-func isStorableText(text string) bool {
-	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
-}
-
-func newTextError(field string) apperror.FieldError {
-	return apperror.FieldError{Field: field, Code: "invalid", Message: "must be valid UTF-8 without NUL"}
 }

@@ -37,6 +37,16 @@ func TestMissingPropertyIsNamed(t *testing.T) {
 	client.Post("/auth/codes", apitest.Object{}).RequireFieldError("phone", contract.FieldErrorCodeRequired)
 }
 
+func TestEmptyQueryParameterCountsAsAbsent(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.PublishCourse(server.CreateInstructor())
+
+	actual := listCatalogTitles(server.NewAnonymousClient(), "category=&query=&instructorId=&limit=")
+
+	assert.Equal(t, []string{apitest.CourseTitle}, actual)
+}
+
 func TestValidationErrorDoesNotQuoteTheValue(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).NewAnonymousClient()
