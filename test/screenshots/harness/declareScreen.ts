@@ -88,7 +88,7 @@ export function declareScreen<Body>(name: string, screen: ScreenDeclaration<Body
       await capture(page, 'dark');
       await page.emulateMedia({ colorScheme: 'light' });
       // The account stays in English, for the pages that open later.
-      await page.route('**/v1/me', () => {});
+      await page.route('**/v1/me', (route) => route.abort());
       await page.evaluate(() => window.chooseLanguage('lg'));
       await capture(page, 'luganda');
       await page.setViewportSize(NARROW_VIEWPORT);
