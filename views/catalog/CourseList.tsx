@@ -9,6 +9,9 @@ import { PagedList } from '../../components/PagedList';
 import { Skeleton } from '../../components/Skeleton';
 import { CourseCard } from './CourseCard';
 
+// Each row drawn ahead downloads its thumbnail. FlashList doubles this, to about two rows.
+const DRAW_DISTANCE = 125;
+
 interface CourseListProps {
   query: UseInfiniteQueryResult<InfiniteData<CourseSummaryPage>>;
   emptyState: ReactNode;
@@ -23,6 +26,7 @@ export function CourseList({ query, emptyState, hasFeaturedCard = false }: Cours
       keyExtractor={(course) => course.id}
       getItemType={(_course, index) => (isFeatured(index) ? 'featured' : 'row')}
       renderItem={({ item, index }) => <CourseCard course={item} isFeatured={isFeatured(index)} />}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       hasOfflineBanner={false}
       emptyState={emptyState}

@@ -83,6 +83,7 @@ export function CourseOutline({
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl {...refreshProps} />}
       onScroll={onScroll}

@@ -14,6 +14,8 @@ import { ShortPage } from './ShortPage';
 import { useShortPlayers } from './useShortPlayers';
 
 const PREFETCH_PAGE_COUNT = 3;
+// Only the next short downloads its poster ahead.
+const DRAW_DISTANCE = 100;
 
 export function ShortsScreen() {
   const { t } = useTranslation('shorts');
@@ -44,6 +46,7 @@ export function ShortsScreen() {
               isActive={index === activeIndex}
             />
           )}
+          drawDistance={DRAW_DISTANCE}
           pagingEnabled
           decelerationRate="fast"
           showsVerticalScrollIndicator={false}
