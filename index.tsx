@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { nativeApplicationVersion } from 'expo-application';
 import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { setVideoCacheSizeAsync } from 'expo-video';
 
 import { App } from './app/App';
 import { reportError, startCrashReporting } from './services/crashReporting';
@@ -15,11 +16,16 @@ import type { Services } from './services/services';
 import { createSharingService } from './services/sharing';
 import { createTokenStorageService } from './services/tokenStorage';
 
+// A cached video is reusable only for the hour of its signed URL, and the default 1 GB would fill a phone.
+const VIDEO_CACHE_SIZE_BYTES = 200_000_000;
+
 const { serverUrl, sentryDsn }: { serverUrl?: string; sentryDsn?: string } =
   Constants.expoConfig?.extra ?? {};
 
 startCrashReporting(sentryDsn);
 void preventAutoHideAsync();
+// It fails once a player exists.
+setVideoCacheSizeAsync(VIDEO_CACHE_SIZE_BYTES).catch(reportError);
 
 if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when this app was built');
 

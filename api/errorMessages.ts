@@ -8,7 +8,7 @@ import { formatCount } from '../utils/numbers';
 import { ApiError } from './apiError';
 import { ErrorCode, type FieldError } from './generated';
 
-export function getFieldErrorMessage({ code, limit }: FieldError): string {
+function getFieldErrorMessage({ code, limit }: FieldError): string {
   return i18n.t(`errors:fields.${code}`, { limit: formatCount(limit ?? 0) });
 }
 

@@ -52,7 +52,7 @@ test('a connection on which every request times out counts as offline and stays 
   expect(screen.getByText('David Kato')).toBeOnTheScreen();
 });
 
-test('the offline banner goes when the server answers again', async () => {
+test('the offline banner disappears when the server answers again', async () => {
   fakeApi.isReachable = false;
   await openProfile();
   await screen.findByText("You're offline");

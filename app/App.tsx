@@ -2,12 +2,15 @@
 import { StatusBar } from 'expo-status-bar';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useCourseLinkListener } from '../hooks/useCourseLinkListener';
 import type { Services } from '../services/services';
 import { AppContent } from './AppContent';
 import { AppProviders } from './AppProviders';
 import { useStartup } from './useStartup';
 
 export function App({ services }: { services: Services }) {
+  // Outside the error boundary, whose Retry would otherwise follow the opening link again.
+  useCourseLinkListener();
   const isReady = useStartup(services);
   if (!isReady) return null;
 

@@ -1,7 +1,6 @@
 // Chooses what the app shows: the update prompt, sign-in, profile setup or the signed-in screens.
 import { useIsUpdateRequired } from '../hooks/useClientConfig';
 import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
-import { useCourseLinkListener } from '../hooks/useCourseLinkListener';
 import { useDeferredSignOut } from '../hooks/useSession';
 import { useSessionStore, useUserStore } from '../stores/sessionStore';
 import { ProfileSetupScreen } from '../views/auth/ProfileSetupScreen';
@@ -11,7 +10,6 @@ import { SignedOutApp } from './SignedOutApp';
 
 export function AppContent() {
   useConnectivityMonitor();
-  useCourseLinkListener();
   useDeferredSignOut();
   const isUpdateRequired = useIsUpdateRequired();
   const hasToken = useSessionStore((state) => state.token !== null);

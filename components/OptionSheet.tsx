@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { BottomSheet } from './BottomSheet';
 import { type OptionContent, OptionRow } from './OptionRow';
 
-export interface Option<Value> extends OptionContent {
+interface Option<Value> extends OptionContent {
   value: Value;
 }
 

@@ -1,4 +1,4 @@
-// A TextField for a Ugandan phone number. It keeps the text as typed; `createPhoneSchema` normalises it.
+// A TextField for a Ugandan phone number. It keeps the text as typed; `phoneSchema` normalises it.
 import type { FieldValues } from 'react-hook-form';
 
 import { COUNTRY_PREFIX } from '../utils/phone';

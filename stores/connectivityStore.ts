@@ -14,7 +14,7 @@ export const useConnectivityStore = create<ConnectivityState>(() => ({
   isServerReachable: true,
 }));
 
-export function selectIsOffline(state: ConnectivityState): boolean {
+function selectIsOffline(state: ConnectivityState): boolean {
   return state.connectionType === 'none' || !state.isServerReachable;
 }
 

@@ -14,7 +14,7 @@ import { hideToast } from '../stores/toastStore';
 import { FAKE_SERVER_URL, fakeApi } from './fakes/api';
 import { installFakeWebSocket } from './fakes/webSocket';
 
-// A generous limit for `findBy` and `waitFor`, which return as soon as they succeed.
+// A long timeout for `findBy` and `waitFor`, which return as soon as they succeed.
 configure({ asyncUtilTimeout: 15_000 });
 
 axiosInstance.defaults.adapter = (config) => fakeApi.respond(config);

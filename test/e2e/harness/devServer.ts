@@ -8,7 +8,7 @@ import { type ApiClient, createApiClient } from './apiClient';
 export type Account = ApiClient & { token: string; user: User };
 
 /** The last four digits avoid those that make the fake payment gateway fail. */
-function generatePhone(): string {
+export function generatePhone(): string {
   return `+25677${randomInt(100, 1000)}${randomInt(1000, 10_000)}`;
 }
 
