@@ -21,6 +21,7 @@ import {
 } from '../api/generated';
 import { cursorPagination, flattenPages, type Page } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
+import { refreshReviewCounts } from './useReview';
 
 // A socket can die without a close event, so an open thread also polls.
 const OPEN_THREAD_POLL_INTERVAL_MS = 60_000;
@@ -60,7 +61,10 @@ export function useInboxThreads() {
 export function useOverdueThreads() {
   return useInfiniteQuery({
     queryKey: threadKeys.overdue,
-    queryFn: ({ pageParam, signal }) => listOverdueThreads({ cursor: pageParam }, { signal }),
+    queryFn: ({ pageParam, signal }) => {
+      if (!pageParam) refreshReviewCounts();
+      return listOverdueThreads({ cursor: pageParam }, { signal });
+    },
     ...cursorPagination,
     // A reviewer gets no event when an overdue thread is answered.
     staleTime: 0,
@@ -82,12 +86,13 @@ function findListedThread(threadId: string): Thread | undefined {
     .find((thread) => thread.id === threadId);
 }
 
-/** `isEnabled` is false while the thread's question is still in the queue. */
 export function useThread(threadId: string, isEnabled: boolean) {
-  return useQuery<Thread>({
+  return useQuery<Thread | undefined>({
     queryKey: threadKeys.detail(threadId),
     queryFn: ({ signal }) => getThread(threadId, { signal }),
-    placeholderData: () => findListedThread(threadId),
+    // Unlike placeholder data, this outlasts a failed request, so the composer stays.
+    initialData: () => findListedThread(threadId),
+    initialDataUpdatedAt: 0,
     enabled: isEnabled,
     refetchInterval: OPEN_THREAD_POLL_INTERVAL_MS,
     meta: { persist: true },

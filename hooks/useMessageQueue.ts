@@ -1,11 +1,12 @@
 // Sends the queued messages one at a time, in order, while the phone is online.
 import { useEffect } from 'react';
 
-import { ApiError, hasErrorCode, isTransientError } from '../api/apiError';
-import { createMessage, createThread, type ErrorCode } from '../api/generated';
+import { createMessage, createThread, type Photo } from '../api/generated';
+import { getRefusalCode, startQueueWorker } from '../api/queueWorker';
+import { retryRequest } from '../api/retryRequest';
 import { uploadPhoto } from '../api/uploadPhoto';
+import { i18n } from '../locales/i18n';
 import type { FileService } from '../services/files';
-import { useIsOffline } from '../stores/connectivityStore';
 import {
   type QueuedMessage,
   removeQueuedMessage,
@@ -13,75 +14,62 @@ import {
   updateQueuedMessage,
   useMessageStore,
 } from '../stores/messageStore';
-import { getBackoffDelayMs } from '../utils/backoff';
+import { showToast } from '../stores/toastStore';
 import { cacheCreatedThread, cacheSentMessage, refreshThread } from './threads';
 import { useServices } from './useServices';
 
-async function sendMessage(files: FileService, queued: QueuedMessage, signal: AbortSignal): Promise<void> {
-  const { id, threadId, text, photo: file, photoId, question } = queued;
-  const photo = file && (await uploadPhoto(files, { id: photoId, purpose: 'message', file }));
+/** The result is saved, so that a retry of the message does not spend data on its photo again. */
+async function uploadPhotoOnce(files: FileService, queued: QueuedMessage, signal: AbortSignal) {
+  const { id, photo: file, photoId } = queued;
+  if (!file || queued.uploadedPhoto) return queued.uploadedPhoto;
+  const uploadedPhoto = await retryRequest(
+    () => uploadPhoto(files, { id: photoId, purpose: 'message', file }),
+    signal,
+  );
+  updateQueuedMessage(id, { uploadedPhoto });
+  return uploadedPhoto;
+}
+
+async function postMessage(queued: QueuedMessage, photo: Photo | undefined, signal: AbortSignal) {
+  const { id, threadId, text, question } = queued;
   const message = { id, text, photoId: photo?.id };
   if (!question) return cacheSentMessage(await createMessage(threadId, message, { signal }));
 
   const { courseId, lesson } = question;
   const request = { id: threadId, courseId, lessonId: lesson?.id, positionSec: lesson?.positionSec, message };
   const thread = await createThread(request, { signal });
+  const { learner, askedAt } = thread;
   cacheCreatedThread(thread);
-  cacheSentMessage({
-    id,
-    threadId,
-    sequence: 1,
-    senderId: thread.learner.id,
-    text,
-    photo,
-    sentAt: thread.askedAt,
-  });
+  cacheSentMessage({ id, threadId, sequence: 1, senderId: learner.id, text, photo, sentAt: askedAt });
 }
 
-/** Returns the reason of a failure that a retry would repeat. */
-function getRefusal(error: unknown): ErrorCode | undefined {
-  if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) return undefined;
+async function sendMessage(files: FileService, message: QueuedMessage, signal: AbortSignal): Promise<void> {
+  const photo = await uploadPhotoOnce(files, message, signal);
+  await retryRequest(() => postMessage(message, photo, signal), signal);
+  removeQueuedMessage(message.id);
+  refreshThread(message.threadId);
+}
+
+function markRefused({ id, threadId }: QueuedMessage, error: unknown): void {
   // Only reading the photo's file can fail before a request.
-  return error instanceof ApiError ? (error.code as ErrorCode) : 'photo_unreadable';
-}
-
-/** Retries until the server accepts or refuses `message`, or the returned function is called. */
-function startSending(files: FileService, message: QueuedMessage): () => void {
-  const controller = new AbortController();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  async function attemptSend(attemptCount: number) {
-    try {
-      await sendMessage(files, message, controller.signal);
-      removeQueuedMessage(message.id);
-      refreshThread(message.threadId);
-    } catch (error) {
-      if (controller.signal.aborted) return;
-      const refusal = getRefusal(error);
-      if (refusal) {
-        updateQueuedMessage(message.id, { refusal });
-        return refreshThread(message.threadId);
-      }
-      const retryAfterMs = error instanceof ApiError ? (error.retryAfterSec ?? 0) * 1000 : 0;
-      const delayMs = Math.max(retryAfterMs, getBackoffDelayMs(attemptCount, Math.random()));
-      retryTimer = setTimeout(() => void attemptSend(attemptCount + 1), delayMs);
-    }
-  }
-
-  void attemptSend(1);
-  return () => {
-    controller.abort();
-    clearTimeout(retryTimer);
-  };
+  const refusal = getRefusalCode(error) ?? 'photo_unreadable';
+  // The server deletes an unused photo after a while, so a later attempt uploads it again.
+  updateQueuedMessage(id, { refusal, uploadedPhoto: undefined });
+  refreshThread(threadId);
+  showToast(i18n.t('questions:message.refused'), 'error');
 }
 
 /** Mount once, behind sign-in. Unmounting aborts the send, so that it cannot continue under another account. */
 export function useMessageQueue(): void {
   const { files } = useServices();
-  const isOffline = useIsOffline();
-  const message = useMessageStore(selectNextMessage);
-
-  useEffect(() => {
-    if (message && !isOffline) return startSending(files, message);
-  }, [files, isOffline, message]);
+  useEffect(
+    () =>
+      startQueueWorker({
+        stores: [useMessageStore],
+        selectJob: () => selectNextMessage(useMessageStore.getState()),
+        runJob: (message, signal) => sendMessage(files, message, signal),
+        handleFailure: markRefused,
+      }),
+    [files],
+  );
 }

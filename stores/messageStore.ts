@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ErrorCode, ThreadLesson } from '../api/generated';
+import type { ErrorCode, Photo, ThreadLesson } from '../api/generated';
 import type { StoredFile } from '../services/files';
 import { createAccountStore } from './accountStore';
 
@@ -23,6 +23,8 @@ export interface QueuedMessage extends Draft {
   id: string;
   threadId: string;
   photoId: string;
+  /** Set once the server has `photo`. */
+  uploadedPhoto?: Photo;
   question?: QuestionContext;
   /** Why the server refused it. It then waits for the user to send it again or delete it. */
   refusal?: ErrorCode;
@@ -63,6 +65,10 @@ export function updateDraft(draftKey: string, change: Partial<Draft>): void {
   }));
 }
 
+export function discardDraft(draftKey: string): void {
+  useMessageStore.setState(({ drafts: { [draftKey]: _discarded, ...drafts } }) => ({ drafts }));
+}
+
 /** Moves a draft to the queue in one write. Returns false if there was no draft, as after a double tap. */
 function queueDraft(draftKey: string, threadId: string, question?: QuestionContext): boolean {
   const { drafts, queue } = useMessageStore.getState();
@@ -96,6 +102,11 @@ export function updateQueuedMessage(id: string, change: Partial<QueuedMessage>):
   }));
 }
 
+/** The server keeps the first photo that it gets for an ID, so another photo needs another ID. */
+export function replaceQueuedPhoto(id: string, photo: StoredFile | undefined): void {
+  updateQueuedMessage(id, { photo, photoId: randomUUID(), uploadedPhoto: undefined });
+}
+
 export function removeQueuedMessage(id: string): void {
   useMessageStore.setState(({ queue }) => ({ queue: queue.filter((message) => message.id !== id) }));
 }
@@ -103,10 +114,10 @@ export function removeQueuedMessage(id: string): void {
 /** Deletes a refused message. A question takes along the follow-ups that were waiting for its thread. */
 export function discardQueuedMessage({ id, threadId, question }: QueuedMessage): void {
   if (!question) return removeQueuedMessage(id);
-  useMessageStore.setState(({ queue, drafts: { [threadId]: _discarded, ...drafts } }) => ({
+  useMessageStore.setState(({ queue }) => ({
     queue: queue.filter((message) => message.threadId !== threadId),
-    drafts,
   }));
+  discardDraft(threadId);
 }
 
 export function isQuestionRefused(queue: QueuedMessage[], threadId: string): boolean {

@@ -1,7 +1,7 @@
 // The screens and sheets of questions, for a learner, an instructor and a reviewer.
 import type { Page } from '@playwright/test';
 
-import type { ThreadPage } from '../../api/generated';
+import type { CourseDetail, ThreadPage } from '../../api/generated';
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
 import { uploadPhoto } from '../e2e/builders/media';
 import { askQuestion, sendReply } from '../e2e/builders/threads';
@@ -33,11 +33,12 @@ async function createConversation(server: DevServer) {
   const learner = await signInDemoUser(server, 'learner');
   const instructor = await signInDemoUser(server, 'instructor');
   const { items } = await learner.get<ThreadPage>('/threads');
-  const { courseId = '', lesson } = items.find((item) => item.instructor.id === instructor.user.id) ?? {};
+  const { courseId = '' } = items.find((item) => item.instructor.id === instructor.user.id) ?? {};
+  const course = await learner.get<CourseDetail>(`/courses/${courseId}`);
   const thread = await askQuestion(learner, courseId, 'Is this house too open for chicks?', {
     photoId: (await uploadPhoto(learner, 'message')).id,
-    lessonId: lesson?.id,
-    positionSec: lesson?.positionSec,
+    lessonId: course.modules[0]?.lessons[1]?.id,
+    positionSec: 12,
   });
   await sendReply(instructor, thread, 'Yes. Close the sides with papyrus mats for the first three weeks.');
   await sendReply(learner, thread, 'Thank you, I will do it today.');
@@ -76,6 +77,31 @@ declareScreen('thread-close-sheet', {
   open: async (page) => {
     await openThread(page, QUESTION);
     await getButton(page, 'Close question').click();
+  },
+});
+
+declareScreen('thread-photo-sheet', {
+  user: 'learner',
+  open: async (page) => {
+    await openThread(page, QUESTION);
+    await getButton(page, 'Add a photo').click();
+  },
+});
+
+declareScreen('thread-closed-with-draft', {
+  user: 'learner',
+  open: async (page) => {
+    await openThread(page, QUESTION);
+    await page.route('**/v1/threads/*/closure', async (route) => {
+      const response = await route.fetch({
+        method: 'GET',
+        url: route.request().url().replace('/closure', ''),
+      });
+      await route.fulfill({ response, json: { ...(await response.json()), status: 'closed' } });
+    });
+    await page.getByLabel('Write a message').fill('How much water does each plant need in a day?');
+    await getButton(page, 'Close question').click();
+    await getButton(page, 'Close question').last().click();
   },
 });
 

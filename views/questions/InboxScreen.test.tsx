@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { LIGHT_PALETTE } from '../../constants/theme';
+import { queueReply, updateDraft } from '../../stores/messageStore';
 import { buildThread, getInstantInHours } from '../../test/builders/thread';
 import { fakeApi } from '../../test/fakes/api';
 import { renderScreen } from '../../test/renderScreen';
@@ -31,6 +32,15 @@ test('pressing a thread opens it', async () => {
   await userEvent.press(await screen.findByText('9 h left'));
 
   expect(navigations).toMatchObject([{ name: 'Thread', params: { threadId: 'waiting' } }]);
+});
+
+test('a thread whose answer is still on the phone is marked', async () => {
+  updateDraft('waiting', { text: 'Lower the lamp.' });
+  queueReply('waiting');
+
+  await renderScreen(InboxScreen);
+
+  expect(await screen.findByRole('button', { name: /9 h left.*Reply not sent yet/ })).toBeOnTheScreen();
 });
 
 test('the dashboard section shows only the threads that need the instructor, and their count', async () => {

@@ -12,10 +12,11 @@ import { InboxRow } from './inbox/InboxRow';
 
 export function InboxScreen() {
   const { t } = useTranslation('questions');
+  const query = useInboxThreads();
   return (
     <Screen header={<ScreenHeader title={t('inbox.title')} />}>
       <PagedList
-        query={useInboxThreads()}
+        query={query}
         keyExtractor={(thread) => thread.id}
         renderItem={({ item }) => (
           <Card>
@@ -24,7 +25,17 @@ export function InboxScreen() {
         )}
         skeleton={<ListSkeleton leading="avatar" />}
         emptyState={
-          <EmptyState illustration="chat" title={t('inbox.emptyTitle')} message={t('inbox.emptyMessage')} />
+          <EmptyState
+            illustration="chat"
+            title={t('inbox.emptyTitle')}
+            message={t('inbox.emptyMessage')}
+            action={{
+              label: t('checkAgain'),
+              variant: 'tonal',
+              isBusy: query.isFetching,
+              onPress: () => void query.refetch(),
+            }}
+          />
         }
       />
     </Screen>

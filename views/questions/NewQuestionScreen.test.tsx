@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { useMessageStore } from '../../stores/messageStore';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { NewQuestionScreen } from './NewQuestionScreen';
 
@@ -8,7 +9,6 @@ const LESSON = { id: 'lesson-3', title: 'Brooding', number: 3, positionSec: 190 
 const PARAMS = { courseId: 'course-1', courseTitle: 'Layers', lesson: LESSON };
 
 const getQueue = () => useMessageStore.getState().queue;
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 async function typeQuestion(text: string) {
   const rendered = await renderScreen(NewQuestionScreen, { params: PARAMS });

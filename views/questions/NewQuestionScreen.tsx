@@ -11,14 +11,13 @@ import { FormScreen } from '../../components/FormScreen';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PhotoPickerSheet } from '../../components/PhotoPickerSheet';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextInput } from '../../components/TextInput';
 import { useRequestNotificationPermission } from '../../hooks/notifications';
 import { hasContent, queueQuestion, updateDraft, useDraft } from '../../stores/messageStore';
 import { formatClock } from '../../utils/duration';
 import { playTapHaptic } from '../../utils/haptics';
-import { DraftPhoto } from './composer/DraftPhoto';
+import { PhotoAttachment } from './composer/PhotoAttachment';
 import { useLengthError } from './composer/useLengthError';
 
 export function NewQuestionScreen({ navigation, route }: RootScreenProps<'NewQuestion'>) {
@@ -27,14 +26,13 @@ export function NewQuestionScreen({ navigation, route }: RootScreenProps<'NewQue
   const draft = useDraft(courseId);
   const lengthError = useLengthError(draft.text);
   const requestNotificationPermission = useRequestNotificationPermission();
-  const [hasTriedEmpty, setHasTriedEmpty] = useState(false);
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const error = hasTriedEmpty && !hasContent(draft) ? t('new.empty') : lengthError;
+  const [hasSubmittedBlank, setHasSubmittedBlank] = useState(false);
+  const error = hasSubmittedBlank && !hasContent(draft) ? t('new.empty') : lengthError;
 
   function sendQuestion() {
     if (lengthError) return;
     const threadId = queueQuestion({ courseId, courseTitle, lesson });
-    setHasTriedEmpty(!threadId);
+    setHasSubmittedBlank(!threadId);
     if (!threadId) return;
     playTapHaptic();
     // A buyer on a new phone has not been asked yet, and now has an answer to wait for.
@@ -82,21 +80,7 @@ export function NewQuestionScreen({ navigation, route }: RootScreenProps<'NewQue
           onChangeText={(text) => updateDraft(courseId, { text })}
         />
       </Field>
-      {draft.photo ? (
-        <DraftPhoto file={draft.photo} onRemove={() => updateDraft(courseId, { photo: undefined })} />
-      ) : (
-        <Button
-          label={t('composer.addPhoto')}
-          icon="camera"
-          variant="tonal"
-          onPress={() => setIsPickerVisible(true)}
-        />
-      )}
-      <PhotoPickerSheet
-        isVisible={isPickerVisible}
-        onPick={(photo) => updateDraft(courseId, { photo })}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      <PhotoAttachment photo={draft.photo} onChange={(photo) => updateDraft(courseId, { photo })} />
     </FormScreen>
   );
 }

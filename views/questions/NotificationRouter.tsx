@@ -7,6 +7,7 @@ import { queryClient } from '../../api/queryClient';
 import type { RootStackParamList } from '../../app/routes';
 import { usePushRegistration } from '../../hooks/notifications';
 import { useServices } from '../../hooks/useServices';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 
 function pushScreen<Name extends keyof RootStackParamList>(name: Name, params: RootStackParamList[Name]) {
   return StackActions.push(name, params);
@@ -44,7 +45,9 @@ export function NotificationRouter() {
         if (!action) return;
         // The notification reports a change that the cache does not have yet.
         void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-        navigation.dispatch(action);
+        const { name, params } = navigation.getState()?.routes.at(-1) ?? {};
+        const isOpen = isDeepEqual(action.payload, { name, params });
+        if (!isOpen) navigation.dispatch(action);
       }),
     [navigation, notifications],
   );

@@ -11,10 +11,11 @@ import { OverdueCard } from './inbox/OverdueCard';
 
 export function OverdueThreadsScreen() {
   const { t } = useTranslation('questions');
+  const query = useOverdueThreads();
   return (
     <Screen header={<ScreenHeader title={t('overdue.title')} />}>
       <PagedList
-        query={useOverdueThreads()}
+        query={query}
         keyExtractor={({ thread }) => thread.id}
         renderItem={({ item }) => <OverdueCard {...item} />}
         skeleton={<ListSkeleton leading="avatar" />}
@@ -23,6 +24,12 @@ export function OverdueThreadsScreen() {
             illustration="done"
             title={t('overdue.emptyTitle')}
             message={t('overdue.emptyMessage')}
+            action={{
+              label: t('checkAgain'),
+              variant: 'tonal',
+              isBusy: query.isFetching,
+              onPress: () => void query.refetch(),
+            }}
           />
         }
       />

@@ -98,6 +98,31 @@ test('a photo is uploaded with its message, and then deleted from the phone', as
   expect(services.files.keptFiles.size).toBe(0);
 });
 
+test('a retry after a restart does not upload the photo again', async () => {
+  serveThreads().isLosingResponses = true;
+  fakeApi.on('PUT /photos/:id', ({ params }) => ({ id: params.id }));
+  const services = createFakeServices();
+  typeQuestion({ text: '', photo: await services.files.keepFile('file:///cache/photo.jpg') });
+  await renderScreen(QuestionSync, { services });
+  await waitFor(() => expect(fakeApi.getRequests('POST /threads')).not.toEqual([]));
+
+  await restartApp();
+  serveThreads();
+  await renderScreen(QuestionSync, { services });
+
+  await waitForEmptyQueue();
+  expect(fakeApi.getRequests('PUT /photos/:id')).toHaveLength(1);
+});
+
+test('a refusal is announced on whichever screen is open', async () => {
+  fakeApi.on('POST /threads/:id/messages', failWith(409, 'thread_closed'));
+  typeReply('thread-1', 'Too late');
+
+  await renderScreen(QuestionSync);
+
+  expect(await screen.findByText(/^A message was not sent/)).toBeOnTheScreen();
+});
+
 test('a refused question holds back its own follow-up and no other thread', async () => {
   const server = serveThreads();
   fakeApi.on('POST /threads', failWith(409, 'waiting_limit_reached'));

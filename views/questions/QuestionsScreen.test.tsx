@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { queueQuestion, updateDraft } from '../../stores/messageStore';
+import { queueQuestion, queueReply, updateDraft } from '../../stores/messageStore';
 import { buildThread } from '../../test/builders/thread';
 import { failWith, fakeApi } from '../../test/fakes/api';
 import { serveThreads } from '../../test/fakes/threads';
@@ -62,6 +62,17 @@ test('a refused question stays in the list with the reason', async () => {
   expect(
     await screen.findByRole('button', { name: /A fourth.*You have 3 questions waiting/ }),
   ).toBeOnTheScreen();
+});
+
+test('a thread with a refused reply is marked', async () => {
+  serveThreads([buildThread()]);
+  fakeApi.on('POST /threads/:id/messages', failWith(409, 'thread_closed'));
+  updateDraft('thread-1', { text: 'Thank you' });
+  queueReply('thread-1');
+
+  await renderScreen(QuestionsScreen, { background: <QuestionSync /> });
+
+  expect(await screen.findByText('Reply not sent')).toBeOnTheScreen();
 });
 
 test('the list of a course leaves out the questions of other courses', async () => {

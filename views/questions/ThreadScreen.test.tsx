@@ -1,11 +1,14 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Thread, User } from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
+import { cacheCreatedThread } from '../../hooks/threads';
 import { buildMessage, buildThread, getInstantInHours } from '../../test/builders/thread';
 import { buildUser } from '../../test/builders/user';
 import { failWith, fakeApi } from '../../test/fakes/api';
 import { serveThreads } from '../../test/fakes/threads';
 import { FakeWebSocket } from '../../test/fakes/webSocket';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { QuestionSync } from './QuestionSync';
 import { ThreadScreen } from './ThreadScreen';
@@ -18,7 +21,6 @@ const ANSWER = buildMessage({
 });
 
 const getComposer = () => screen.getByLabelText('Write a message');
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const renderThread = (user?: User) =>
   renderScreen(ThreadScreen, { params: { threadId: 'thread-1' }, background: <QuestionSync />, user });
 
@@ -27,6 +29,10 @@ async function openThread(overrides: Partial<Thread> = {}, user?: User) {
   const rendered = await renderThread(user);
   await screen.findByText('Is the brooder too cold?');
   return { server, ...rendered };
+}
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) await pressButton(name);
 }
 
 async function sendMessage(text: string) {
@@ -105,9 +111,57 @@ test('a refused message shows the reason, and can be edited and sent again', asy
 
   await pressButton('Edit');
   await userEvent.paste(screen.getByLabelText('Your message'), 'First');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Send again' }).at(-1)!);
+  await pressButton('Send again');
 
   await waitFor(() => expect(server.messages.map(({ text }) => text)).toEqual(['First']));
+});
+
+test('a refused photo can be replaced, and the new one gets its own ID', async () => {
+  const { server } = await openThread();
+  fakeApi.on('PUT /photos/:id', failWith(422, 'photo_unreadable'));
+  await pressButtons('Add a photo', 'Choose from gallery');
+  await screen.findByRole('button', { name: 'Remove the photo' });
+  await pressButtons('Send', 'Edit', 'Remove the photo');
+  const [sheetButton] = screen.getAllByRole('button', { name: 'Add a photo' });
+  await userEvent.press(sheetButton!);
+  await pressButton('Choose from gallery');
+  await screen.findByRole('button', { name: 'Remove the photo' });
+  fakeApi.on('PUT /photos/:id', ({ params }) => ({ id: params.id }));
+
+  await pressButton('Send again');
+
+  await waitFor(() => expect(server.messages).toHaveLength(2));
+  expect(new Set(fakeApi.getRequests('PUT /photos/:id').map(({ params }) => params.id)).size).toBe(2);
+});
+
+test('a reply to a thread that has been closed stays, and is not offered to be sent again', async () => {
+  await openThread();
+  fakeApi.on('POST /threads/:id/messages', failWith(409, 'thread_closed'));
+
+  await sendMessage('One more thing');
+
+  expect(await screen.findByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+  expect(screen.getByText('One more thing')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
+});
+
+test('a draft stays visible when the other person closes the thread', async () => {
+  const { server } = await openThread();
+  await userEvent.paste(getComposer(), 'Give them glucose');
+  server.threads = [buildThread({ status: 'closed' })];
+
+  await act(() => FakeWebSocket.getLatest().receiveEvent({ type: 'ready' }));
+
+  expect(await screen.findByText('This question was closed before you sent this.')).toBeOnTheScreen();
+  expect(screen.getByText('Give them glucose')).toBeOnTheScreen();
+});
+
+test('a screen reader hears who wrote each message', async () => {
+  serveThreads([buildThread()], [buildMessage(), ANSWER]);
+
+  await renderThread();
+
+  expect(await screen.findByLabelText('Sarah Namuli: Lower the lamp.')).toBeOnTheScreen();
 });
 
 test('the lesson reference opens the player at that position', async () => {
@@ -127,7 +181,7 @@ test('closing a thread replaces the composer', async () => {
   fakeApi.on('POST /threads/:id/closure', buildThread({ status: 'closed' }));
 
   await pressButton('Close question');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Close question' }).at(-1)!);
+  await pressButton('Close question');
 
   expect(await screen.findByText('This question is closed.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Write a message')).toBeNull();
@@ -148,4 +202,16 @@ test('a thread that failed to load shows the reason, and Retry loads it', async 
   await pressButton('Retry');
 
   expect(await screen.findByText('Is the brooder too cold?')).toBeOnTheScreen();
+});
+
+test('a listed thread keeps its composer when it fails to load', async () => {
+  cacheCreatedThread(buildThread());
+  queryClient.removeQueries({ queryKey: ['threads', 'thread-1'] });
+  fakeApi.on('GET /threads/:id', failWith(500, 'internal'));
+  fakeApi.on('GET /threads/:id/messages', failWith(500, 'internal'));
+
+  await renderThread();
+
+  await screen.findByText('That did not load');
+  expect(getComposer()).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 // A question and the conversation that follows it, for its learner, its instructor or a reviewer.
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,8 +22,10 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>) {
   const insets = useSafeAreaInsets();
   const queuedMessages = useQueuedMessages(threadId);
   const queuedQuestion = queuedMessages.find(isQuestion);
-  const threadQuery = useThread(threadId, !queuedQuestion);
-  const messagesQuery = useMessages(threadId, !queuedQuestion);
+  // The queries poll, which would spend data under a lesson that was opened from here.
+  const shouldFetch = useIsFocused() && !queuedQuestion;
+  const threadQuery = useThread(threadId, shouldFetch);
+  const messagesQuery = useMessages(threadId, shouldFetch);
   const thread = threadQuery.data;
   useReadReceipt(threadId, thread?.isUnread ?? false, messagesQuery.data?.pages[0]?.items[0]?.sequence);
 

@@ -8,6 +8,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import { DeadlineBadge } from '../DeadlineBadge';
+import { QueuedReplyBadge } from '../QueuedReplyBadge';
 import { ThreadStatusBadge } from '../ThreadStatusBadge';
 
 function InboxBadge({ thread }: { thread: Thread }) {
@@ -43,10 +44,11 @@ export function InboxRow({ thread, hasCourseTitle = false }: { thread: Thread; h
           {thread.excerpt || t('photo')}
         </Text>
         {hasCourseTitle && (
-          <Text variant="badge" numberOfLines={1}>
+          <Text variant="badge" weight="regular" numberOfLines={1}>
             {thread.courseTitle}
           </Text>
         )}
+        <QueuedReplyBadge threadId={thread.id} className="mt-1 self-start" />
       </View>
     </Pressable>
   );

@@ -38,7 +38,7 @@ export function AskedThreadList({ courseId, emptyState }: { courseId?: string; e
     <PagedList
       query={query}
       keyExtractor={(thread) => thread.id}
-      renderItem={({ item }) => <ThreadCard thread={item} />}
+      renderItem={({ item }) => <ThreadCard thread={item} hasCourseTitle={!courseId} />}
       header={queuedCards.length > 0 ? <View className="gap-3 pb-3">{queuedCards}</View> : undefined}
       skeleton={<ListSkeleton leading="none" />}
       emptyState={emptyState}

@@ -6,17 +6,20 @@ import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { TimeAgo } from '../TimeAgo';
 
 interface QuestionCardProps {
   threadId: string;
   /** Empty for a question that is only a photo. */
   text: string;
-  metadata: string;
+  subtitle: string;
+  /** Undefined for a question that the server does not have yet. */
+  lastMessageAt?: string;
   /** The status line. */
   children: ReactNode;
 }
 
-export function QuestionCard({ threadId, text, metadata, children }: QuestionCardProps) {
+export function QuestionCard({ threadId, text, subtitle, lastMessageAt, children }: QuestionCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -24,9 +27,12 @@ export function QuestionCard({ threadId, text, metadata, children }: QuestionCar
       <Text variant="label" numberOfLines={2}>
         {text || t('photo')}
       </Text>
-      <Text variant="metadata" numberOfLines={1}>
-        {metadata}
-      </Text>
+      <View className="flex-row gap-3">
+        <Text variant="metadata" numberOfLines={1} className="flex-1">
+          {subtitle}
+        </Text>
+        {lastMessageAt !== undefined && <TimeAgo instant={lastMessageAt} />}
+      </View>
       <View className="mt-2 flex-row flex-wrap items-center gap-2">{children}</View>
     </Card>
   );

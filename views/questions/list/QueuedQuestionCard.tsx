@@ -8,7 +8,7 @@ import { QuestionCard } from './QuestionCard';
 export function QueuedQuestionCard({ message }: { message: QueuedQuestion }) {
   const status = useQueueStatus(message);
   return (
-    <QuestionCard threadId={message.threadId} text={message.text} metadata={message.question.courseTitle}>
+    <QuestionCard threadId={message.threadId} text={message.text} subtitle={message.question.courseTitle}>
       <ThreadStatusBadge status={message.refusal ? 'refused' : 'unsent'} />
       <Text variant="metadata" color={message.refusal && 'error'} className="shrink">
         {status}

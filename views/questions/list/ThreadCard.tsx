@@ -3,27 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import type { Thread } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';
-import { joinMetadata } from '../../../utils/text';
 import { DueTime } from '../DueTime';
+import { QueuedReplyBadge } from '../QueuedReplyBadge';
 import { ThreadStatusBadge } from '../ThreadStatusBadge';
-import { TimeAgo } from '../TimeAgo';
 import { QuestionCard } from './QuestionCard';
 
-export function ThreadCard({ thread }: { thread: Thread }) {
+export function ThreadCard({ thread, hasCourseTitle }: { thread: Thread; hasCourseTitle: boolean }) {
   const { t } = useTranslation('questions');
   return (
     <QuestionCard
       threadId={thread.id}
       text={thread.excerpt}
-      metadata={joinMetadata(thread.courseTitle, thread.instructor.name)}
+      subtitle={hasCourseTitle ? thread.courseTitle : thread.instructor.name}
+      lastMessageAt={thread.lastMessageAt}
     >
       <ThreadStatusBadge status={thread.status} />
       {thread.isUnread && <Badge label={t('status.unread')} tone="info" icon="chatbubble" />}
-      {thread.status === 'waiting' ? (
-        <DueTime dueAt={thread.dueAt} />
-      ) : (
-        <TimeAgo instant={thread.lastMessageAt} />
-      )}
+      <QueuedReplyBadge threadId={thread.id} />
+      {thread.status === 'waiting' && <DueTime dueAt={thread.dueAt} />}
     </QuestionCard>
   );
 }

@@ -8,12 +8,12 @@ import { useCloseThread } from '../../../hooks/threads';
 
 export function CloseThreadButton({ threadId }: { threadId: string }) {
   const { t } = useTranslation('questions');
-  const closing = useCloseThread(threadId);
+  const closeThread = useCloseThread(threadId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function cancelClosing() {
     setIsConfirming(false);
-    closing.reset();
+    closeThread.reset();
   }
 
   return (
@@ -31,9 +31,9 @@ export function CloseThreadButton({ threadId }: { threadId: string }) {
         title={t('thread.closeTitle')}
         message={t('thread.closeMessage')}
         confirmLabel={t('thread.close')}
-        isBusy={closing.isPending}
-        error={closing.error}
-        onConfirm={closing.mutate}
+        isBusy={closeThread.isPending}
+        error={closeThread.error}
+        onConfirm={closeThread.mutate}
         onClose={cancelClosing}
       />
     </>

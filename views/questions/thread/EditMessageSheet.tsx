@@ -5,8 +5,13 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { TextInput } from '../../../components/TextInput';
-import { hasContent, type QueuedMessage, updateQueuedMessage } from '../../../stores/messageStore';
-import { DraftPhoto } from '../composer/DraftPhoto';
+import {
+  hasContent,
+  type QueuedMessage,
+  replaceQueuedPhoto,
+  updateQueuedMessage,
+} from '../../../stores/messageStore';
+import { PhotoAttachment } from '../composer/PhotoAttachment';
 import { useLengthError } from '../composer/useLengthError';
 
 export function EditMessageSheet({ message, onClose }: { message: QueuedMessage; onClose: () => void }) {
@@ -19,11 +24,12 @@ export function EditMessageSheet({ message, onClose }: { message: QueuedMessage;
         <TextInput
           multiline
           aria-label={t('message.editLabel')}
+          hasError={lengthError !== undefined}
           defaultValue={message.text}
           onChangeText={(text) => saveChange({ text })}
         />
       </Field>
-      {message.photo && <DraftPhoto file={message.photo} onRemove={() => saveChange({ photo: undefined })} />}
+      <PhotoAttachment photo={message.photo} onChange={(photo) => replaceQueuedPhoto(message.id, photo)} />
       <Button
         label={t('message.sendAgain')}
         isDisabled={!hasContent(message) || lengthError !== undefined}

@@ -43,7 +43,11 @@ export function MessageBubble({ text, photo, senderName, lessonReference, childr
           {(!!text || !!lessonReference) && (
             <View className="gap-1 px-2 py-1.5">
               {lessonReference}
-              {!!text && <Text selectable>{text}</Text>}
+              {!!text && (
+                <Text selectable aria-label={`${senderName ?? t('message.own')}: ${text}`}>
+                  {text}
+                </Text>
+              )}
             </View>
           )}
         </View>

@@ -40,20 +40,21 @@ export function MessageList({ thread, query, queuedMessages }: MessageListProps)
     if (query.hasNextPage && !query.isFetchNextPageError) void query.fetchNextPage({ cancelRefetch: false });
   }
 
+  function renderMessage({ item }: { item: Message | QueuedMessage }) {
+    if (!('sequence' in item)) return <UnsentMessage message={item} />;
+    return thread ? <SentMessage message={item} thread={thread} /> : null;
+  }
+
   return (
     <FlatList
       ref={listRef}
       inverted
       data={[...unsentMessages, ...sentMessages]}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) =>
-        ('sequence' in item ? (
-          thread && <SentMessage message={item} thread={thread} />
-        ) : (
-          <UnsentMessage message={item} />
-        )) ?? null
-      }
+      renderItem={renderMessage}
       keyboardShouldPersistTaps="handled"
+      // On Android, clipping detaches a row, whose text then cannot be selected.
+      removeClippedSubviews={false}
       onEndReached={fetchOlderMessages}
       ListHeaderComponent={
         <View className="pb-1.5">{canClose && <CloseThreadButton threadId={thread.id} />}</View>

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { discardQueuedMessage, type QueuedMessage, updateQueuedMessage } from '../../../stores/messageStore';
+import { DeleteUnsentButton } from './DeleteUnsentButton';
 import { EditMessageSheet } from './EditMessageSheet';
 
 export function RefusedMessageActions({ message }: { message: QueuedMessage }) {
   const { t } = useTranslation(['questions', 'common']);
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'edit' | 'delete'>();
-  const closeSheet = () => setOpenSheet(undefined);
+  const [isEditing, setIsEditing] = useState(false);
+  const canResend = message.refusal !== 'thread_closed' && message.refusal !== 'instructor_unavailable';
 
   function deleteMessage() {
     discardQueuedMessage(message);
@@ -23,33 +23,27 @@ export function RefusedMessageActions({ message }: { message: QueuedMessage }) {
 
   return (
     <View className="mt-1 max-w-full flex-row items-center gap-1">
-      <IconButton
-        icon="trash-outline"
-        accessibilityLabel={t('common:actions.delete')}
-        onPress={() => setOpenSheet('delete')}
+      <DeleteUnsentButton
+        warning={t(message.question ? 'message.deleteQuestionMessage' : 'message.deleteMessage')}
+        onDelete={deleteMessage}
       />
-      <IconButton
-        icon="create-outline"
-        accessibilityLabel={t('common:actions.edit')}
-        onPress={() => setOpenSheet('edit')}
-      />
-      <Button
-        label={t('message.sendAgain')}
-        variant="tonal"
-        size="compact"
-        className="shrink"
-        onPress={() => updateQueuedMessage(message.id, { refusal: undefined })}
-      />
-      {openSheet === 'edit' && <EditMessageSheet message={message} onClose={closeSheet} />}
-      <ConfirmSheet
-        isVisible={openSheet === 'delete'}
-        isDestructive
-        title={t('message.deleteTitle')}
-        message={t(message.question ? 'message.deleteQuestionMessage' : 'message.deleteMessage')}
-        confirmLabel={t('common:actions.delete')}
-        onConfirm={deleteMessage}
-        onClose={closeSheet}
-      />
+      {canResend && (
+        <>
+          <IconButton
+            icon="create-outline"
+            accessibilityLabel={t('common:actions.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+          <Button
+            label={t('message.sendAgain')}
+            variant="tonal"
+            size="compact"
+            className="shrink"
+            onPress={() => updateQueuedMessage(message.id, { refusal: undefined })}
+          />
+        </>
+      )}
+      {isEditing && <EditMessageSheet message={message} onClose={() => setIsEditing(false)} />}
     </View>
   );
 }
