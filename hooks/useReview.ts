@@ -30,8 +30,8 @@ export type TakedownTarget =
 
 type ListQueue<Item> = (params: { cursor?: string }, options: { signal: AbortSignal }) => Promise<Page<Item>>;
 
-/** Decisions shrink the loaded pages, so the next page is fetched before they run out. */
-const MIN_LOADED_ITEM_COUNT = 5;
+/** Decisions and skips use up the loaded pages, so the next page is fetched before they run out. */
+const MIN_REMAINING_ITEM_COUNT = 5;
 
 const DECISION_REQUESTS = { application: decideApplication, course: decideCourse, short: decideShort };
 const TAKEDOWN_REQUESTS = { course: takeDownCourse, lesson: takeDownLesson, short: takeDownShort };
@@ -60,6 +60,11 @@ export function refreshReviewCounts(): void {
   void queryClient.invalidateQueries({ queryKey: reviewKeys.counts });
 }
 
+/** The queue is fetched again when the Review tab regains focus. */
+function markQueueStale(subject: ReviewSubject): void {
+  void queryClient.invalidateQueries({ queryKey: reviewKeys.getQueue(subject), refetchType: 'none' });
+}
+
 export function refetchStaleReviewQueries(): void {
   void queryClient.refetchQueries(
     { queryKey: reviewKeys.all, type: 'active', stale: true },
@@ -67,7 +72,11 @@ export function refetchStaleReviewQueries(): void {
   );
 }
 
-function useQueue<Item>(subject: ReviewSubject, listQueue: ListQueue<Item>) {
+function useQueue<Item extends { id: string }>(
+  subject: ReviewSubject,
+  listQueue: ListQueue<Item>,
+  openId?: string,
+) {
   const query = useInfiniteQuery({
     ...cursorPagination,
     queryKey: reviewKeys.getQueue(subject),
@@ -80,10 +89,12 @@ function useQueue<Item>(subject: ReviewSubject, listQueue: ListQueue<Item>) {
   });
 
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const loadedCount = flattenPages(query.data).length;
+  const items = flattenPages(query.data);
+  const remainingCount = items.length - 1 - items.findIndex((item) => item.id === openId);
+  const needsNextPage = hasNextPage && !isFetching && !isError && remainingCount < MIN_REMAINING_ITEM_COUNT;
   useEffect(() => {
-    if (hasNextPage && !isFetching && !isError && loadedCount < MIN_LOADED_ITEM_COUNT) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, loadedCount, fetchNextPage]);
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, items.length, openId, fetchNextPage]);
   return query;
 }
 
@@ -91,8 +102,9 @@ export function useApplicationQueue() {
   return useQueue('application', listPendingApplications);
 }
 
-export function useCourseQueue() {
-  return useQueue('course', listPendingCourses);
+/** `openId` is the course on screen, after which the queue keeps a few more loaded. */
+export function useCourseQueue(openId?: string) {
+  return useQueue('course', listPendingCourses, openId);
 }
 
 export function useShortQueue() {
@@ -103,14 +115,18 @@ export function useShortQueue() {
 export function useCourseSubmission(courseId: string) {
   return useQuery({
     queryKey: reviewKeys.getSubmission(courseId),
-    queryFn: ({ signal }) => getCourseSubmission(courseId, { signal }),
+    queryFn: ({ signal }) =>
+      getCourseSubmission(courseId, { signal }).catch((error: unknown) => {
+        if (isStaleSubmission(error)) markQueueStale('course');
+        throw error;
+      }),
     staleTime: Infinity,
     gcTime: 0,
   });
 }
 
-/** Whether a decision failed because its submission has been decided, withdrawn or replaced. */
-export function isStaleDecision(error: unknown): boolean {
+/** Whether a request failed because its submission has been decided, withdrawn or replaced. */
+export function isStaleSubmission(error: unknown): boolean {
   return hasErrorCode(error, 'stale_decision', 'not_found');
 }
 
@@ -150,19 +166,15 @@ export function useDecide(subject: ReviewSubject, id: string) {
       } else {
         invalidatePublicContent(subject, id);
         // An application shows the state of its first course.
-        if (subject === 'course') markApplicationsStale();
+        if (subject === 'course') markQueueStale('application');
       }
     },
     onError: (error) => {
-      if (!isStaleDecision(error)) return;
+      if (!isStaleSubmission(error)) return;
       void queryClient.invalidateQueries({ queryKey: reviewKeys.getQueue(subject) });
       void queryClient.resetQueries({ queryKey: reviewKeys.getSubmission(id) });
     },
   });
-}
-
-function markApplicationsStale(): void {
-  void queryClient.invalidateQueries({ queryKey: reviewKeys.getQueue('application'), refetchType: 'none' });
 }
 
 export function useTakeDown(target: TakedownTarget) {

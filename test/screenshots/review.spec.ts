@@ -21,6 +21,14 @@ declareScreen('review-course', {
   requests: ['/review/courses/*'],
 });
 
+declareScreen('review-update', {
+  user: 'reviewer',
+  open: async (page) => {
+    await openQueue(page, /^Courses \d/);
+    await getButton(page, 'Beekeeping with local hives').last().click();
+  },
+});
+
 for (const decision of ['Approve', 'Reject']) {
   declareScreen(`review-${decision.toLowerCase()}-sheet`, {
     user: 'reviewer',

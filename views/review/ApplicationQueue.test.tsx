@@ -97,6 +97,18 @@ test('a failed rejection keeps its reason, also after the sheet is closed', asyn
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No farm.');
 });
 
+test('a typed reason stays with its application while another is open', async () => {
+  await renderQueue();
+  await pressButtons('Reject');
+  await userEvent.paste(screen.getByLabelText('Reason'), 'No farm.');
+
+  await pressButtons('Cancel', /Grace/, 'Reject');
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
+  await pressButtons('Cancel', /Peter/, 'Reject');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No farm.');
+});
+
 test('a decision that another reviewer made first says so and refreshes the queue', async () => {
   const { queues } = await renderQueue();
   queues.applications.shift();

@@ -1,5 +1,5 @@
 // Reviewing a submitted course.
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { CourseSubmission } from '../../api/generated';
 import {
@@ -94,6 +94,18 @@ test('Skip opens the next course without a decision', async () => {
 
   expect(await screen.findByText('Goats')).toBeOnTheScreen();
   expect(fakeApi.getRequests(DECISION_ROUTE)).toEqual([]);
+});
+
+test('Skip continues past the loaded pages of the queue', async () => {
+  const titles = Array.from({ length: 8 }, (_, index) => `Course ${index + 1}`);
+  serveReviewQueues({ courses: titles.map(buildPendingCourse) }, { pageSize: 7 });
+  const params = { courseId: 'Course 7', isFromQueue: true };
+  await renderScreen(CourseReviewScreen, { user: REVIEWER, params });
+  await waitFor(() => expect(fakeApi.getRequests('GET /review/courses')).toHaveLength(2));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Skip', busy: false }));
+
+  expect(await screen.findByText('Course 8')).toBeOnTheScreen();
 });
 
 test('a course that was resubmitted meanwhile is shown again before it can be approved', async () => {

@@ -18,7 +18,9 @@ export function CourseReviewScreen({ route, navigation }: RootScreenProps<'Cours
   const { courseId, isFromQueue } = route.params;
   const { t } = useTranslation('review');
   const query = useCourseSubmission(courseId);
-  const queuedCourses = flattenPages(useCourseQueue().data);
+  const queueQuery = useCourseQueue(courseId);
+  const queuedCourses = flattenPages(queueQuery.data);
+  const isNextCourseLoading = queueQuery.isFetchingNextPage && queuedCourses.at(-1)?.id === courseId;
   const remainingCount = useReviewCounts().data?.courseCount;
   const nextCourseId = isFromQueue ? findNextItemId(queuedCourses, courseId) : undefined;
   const submission = query.data;
@@ -39,6 +41,7 @@ export function CourseReviewScreen({ route, navigation }: RootScreenProps<'Cours
             variant="text"
             size="compact"
             trailingIcon="chevron-forward"
+            isBusy={isNextCourseLoading}
             onPress={openNextCourse}
             className="-mr-3"
           />

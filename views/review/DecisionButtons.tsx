@@ -7,9 +7,14 @@ import { getErrorMessage } from '../../api/errorMessages';
 import type { Decision } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { isStaleDecision, type ReviewSubject, useDecide } from '../../hooks/useReview';
+import { isStaleSubmission, type ReviewSubject, useDecide } from '../../hooks/useReview';
+import { setReasonDraft } from '../../stores/reasonDraftStore';
 import { showToast } from '../../stores/toastStore';
+import { truncateText } from '../../utils/truncateText';
 import { ReasonSheet } from './ReasonSheet';
+
+// A sheet's title does not scroll, so a longer one would push the reason under the keyboard.
+const MAX_NAME_LENGTH_IN_TITLE = 40;
 
 const SUGGESTIONS = {
   application: ['photos', 'experience'],
@@ -32,6 +37,7 @@ export function DecisionButtons(props: DecisionButtonsProps) {
   const { t } = useTranslation('review');
   const [openSheet, setOpenSheet] = useState<Decision>();
   const decide = useDecide(subject, id);
+  const shortName = truncateText(name, MAX_NAME_LENGTH_IN_TITLE);
 
   function showSheet(decision: Decision) {
     if (decide.isError) decide.reset();
@@ -43,14 +49,15 @@ export function DecisionButtons(props: DecisionButtonsProps) {
     try {
       await decide.mutateAsync({ submissionId, decision, reason });
     } catch (error) {
-      // Any other failure shows in the open sheet.
-      if (!isStaleDecision(error)) return;
+      // Any other failure shows in the sheet, which the reviewer may have closed meanwhile.
+      if (!isStaleSubmission(error)) return setOpenSheet(decision);
       setOpenSheet(undefined);
       showToast(getErrorMessage(error), 'error');
       return;
     }
     setOpenSheet(undefined);
-    showToast(t(decision === 'approve' ? 'approved' : 'rejected', { name }));
+    setReasonDraft(submissionId, undefined);
+    showToast(t(decision === 'approve' ? 'approved' : 'rejected', { name: shortName }));
     onDecided();
   }
 
@@ -71,15 +78,16 @@ export function DecisionButtons(props: DecisionButtonsProps) {
       <ConfirmSheet
         {...sheetProps}
         isVisible={openSheet === 'approve'}
-        title={t('approveTitle', { name })}
+        title={t('approveTitle', { name: shortName })}
         message={t(`${subject}.approveMessage`)}
         confirmLabel={t(`${subject}.approve`)}
         onConfirm={() => void sendDecision('approve')}
       />
       <ReasonSheet
         {...sheetProps}
+        draftKey={submissionId}
         isVisible={openSheet === 'reject'}
-        title={t('rejectTitle', { name })}
+        title={t('rejectTitle', { name: shortName })}
         message={t(`${subject}.rejectMessage`)}
         confirmLabel={t(`${subject}.reject`)}
         suggestions={SUGGESTIONS[subject]}

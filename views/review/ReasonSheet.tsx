@@ -1,4 +1,4 @@
-// Asks for the reason of a rejection or takedown. Typed text stays when the sheet is closed or the request fails.
+// Asks for the reason of a rejection or takedown. Typed text is kept on the phone until the caller removes it.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { TextField } from '../../components/TextField';
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
 import { i18n } from '../../locales/i18n';
+import { getReasonDraft, setReasonDraft } from '../../stores/reasonDraftStore';
 import { createTextSchema } from '../../utils/formSchemas';
 
 const reasonSchema = z.object({
@@ -25,6 +26,7 @@ const reasonSchema = z.object({
 type Suggestion = 'photos' | 'experience' | 'quality' | 'unsafe' | 'offTopic';
 
 interface ReasonSheetProps {
+  draftKey: string;
   isVisible: boolean;
   title: string;
   message: string;
@@ -37,15 +39,20 @@ interface ReasonSheetProps {
   onClose: () => void;
 }
 
-export function ReasonSheet({ suggestions, onConfirm, ...sheetProps }: ReasonSheetProps) {
+export function ReasonSheet({ draftKey, suggestions, onConfirm, ...sheetProps }: ReasonSheetProps) {
   const { t } = useTranslation('review');
-  const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: '' } });
+  const form = useForm({
+    resolver: zodResolver(reasonSchema),
+    defaultValues: { reason: getReasonDraft(draftKey) },
+  });
 
   function appendSuggestion(suggestion: Suggestion) {
     const sentence = t(`suggestions.${suggestion}.text`);
     const reason = form.getValues('reason').trim();
     if (reason.includes(sentence)) return;
-    form.setValue('reason', `${reason} ${sentence}`.trim(), { shouldValidate: true });
+    const extendedReason = `${reason} ${sentence}`.trim();
+    form.setValue('reason', extendedReason, { shouldValidate: true });
+    setReasonDraft(draftKey, extendedReason);
   }
 
   return (
@@ -54,7 +61,13 @@ export function ReasonSheet({ suggestions, onConfirm, ...sheetProps }: ReasonShe
       isDestructive
       onConfirm={form.handleSubmit(({ reason }) => onConfirm(reason))}
     >
-      <TextField control={form.control} name="reason" label={t('reason')} multiline />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('reason')}
+        multiline
+        onChangeText={(reason) => setReasonDraft(draftKey, reason)}
+      />
       {suggestions && (
         <View className="mb-1 flex-row flex-wrap gap-2">
           {suggestions.map((suggestion) => (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { type TakedownTarget, useTakeDown } from '../../hooks/useReview';
+import { setReasonDraft } from '../../stores/reasonDraftStore';
 import { showToast } from '../../stores/toastStore';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -19,8 +20,14 @@ function TakedownControl({ target, variant }: TakedownButtonProps) {
   const takeDown = useTakeDown(target);
   const { subject } = target;
 
+  function openSheet() {
+    if (takeDown.isError) takeDown.reset();
+    setIsOpen(true);
+  }
+
   function finishTakedown() {
     setIsOpen(false);
+    setReasonDraft(target.id, undefined);
     showToast(t(`takedown.${subject}.done`));
   }
 
@@ -30,16 +37,19 @@ function TakedownControl({ target, variant }: TakedownButtonProps) {
         icon="flag-outline"
         variant={variant}
         accessibilityLabel={t(`takedown.${subject}.title`)}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <ReasonSheet
+        draftKey={target.id}
         isVisible={isOpen}
         title={t(`takedown.${subject}.title`)}
         message={t(`takedown.${subject}.message`)}
         confirmLabel={t(`takedown.${subject}.confirm`)}
         isBusy={takeDown.isPending}
         error={takeDown.error}
-        onConfirm={(reason) => takeDown.mutate(reason, { onSuccess: finishTakedown })}
+        onConfirm={(reason) =>
+          takeDown.mutate(reason, { onSuccess: finishTakedown, onError: () => setIsOpen(true) })
+        }
         onClose={() => setIsOpen(false)}
       />
     </>
