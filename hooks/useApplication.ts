@@ -56,6 +56,8 @@ export function useSubmitApplication() {
       deletePhotoFiles(photos);
       void invalidateAuthoredCourses();
     },
+    // After a lost response the application may be pending, and can then no longer be sent.
+    onError: () => void refreshCurrentUser(),
   });
 }
 

@@ -2,10 +2,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ApplicationRequest } from '../../api/generated';
+import { useCurrentUserSync } from '../../hooks/useCurrentUser';
 import { useFormDraftStore } from '../../stores/formDraftStore';
 import { buildApplication, INSTRUCTOR } from '../../test/builders/authoring';
 import { buildUser } from '../../test/builders/user';
-import { failWith, fakeApi } from '../../test/fakes/api';
+import { failWith, fakeApi, NO_RESPONSE } from '../../test/fakes/api';
 import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { restartWithStore } from '../../test/restartWithStore';
@@ -21,8 +22,13 @@ beforeEach(() => {
   fakeApi.on('PUT /photos/:id', {});
 });
 
+function UserSync() {
+  useCurrentUserSync();
+  return null;
+}
+
 async function fillForm() {
-  const result = await renderScreen(InstructorApplicationScreen, { user });
+  const result = await renderScreen(InstructorApplicationScreen, { user, background: <UserSync /> });
   await userEvent.paste(screen.getByLabelText(BIO_LABEL), 'I keep 40 sows.');
   await userEvent.paste(screen.getByLabelText('Years of farming'), '8');
   return result;
@@ -123,6 +129,16 @@ test('a second attempt does not upload a photo again', async () => {
 
   await screen.findByText('Pending');
   expect(fakeApi.getRequests('PUT /photos/:id')).toHaveLength(1);
+});
+
+test('an application whose response was lost is shown as Pending', async () => {
+  await fillForm();
+  fakeApi.on(SUBMIT_ROUTE, NO_RESPONSE);
+  fakeApi.on('GET /me', { ...user, applicationStatus: 'pending' });
+
+  await sendApplication();
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
 });
 
 test('a rejected application shows the reason and is sent again with its photos', async () => {

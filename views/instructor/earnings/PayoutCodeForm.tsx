@@ -49,6 +49,12 @@ export function PayoutCodeForm({
     navigation.goBack();
   }
 
+  function resendCode() {
+    // The refusal of the previous code would hide a failure to send the next.
+    if (change.isError) change.reset();
+    onResend();
+  }
+
   const confirmChange = handleSubmit(({ code }) =>
     change.mutate({ ...account, code }, { onSuccess: finishChange }),
   );
@@ -76,7 +82,7 @@ export function PayoutCodeForm({
       <Text color="onSurfaceVariant">{t('payoutNumber.codeSent', { phone: formatPhone(phone) })}</Text>
       <CodeField control={control} name="code" />
       <ErrorNotice error={change.error ?? sending.error} />
-      <ResendCodeButton resendAtMs={resendAtMs} isBusy={sending.isPending} onPress={onResend} />
+      <ResendCodeButton resendAtMs={resendAtMs} isBusy={sending.isPending} onPress={resendCode} />
     </FormScreen>
   );
 }
