@@ -1,8 +1,9 @@
 // The instructor's own courses as the server holds them, and the changes of their state.
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { hasErrorCode } from '../api/apiError';
 import {
   type AuthoredCourse,
   createCourse,
@@ -15,16 +16,19 @@ import {
 } from '../api/generated';
 import { cursorPagination } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
-import { removeDraft, setDraftContent, updateDraft } from '../stores/courseDraftStore';
+import type { FileService } from '../services/files';
+import { findDraft, removeDraft, setDraftContent, updateDraft } from '../stores/courseDraftStore';
 import { setFormDraft } from '../stores/formDraftStore';
 import { useUploadStore } from '../stores/uploadStore';
-import { listLessons } from '../utils/courseContent';
+import { extractContent, listLessons } from '../utils/courseContent';
 import type { CourseInput } from '../utils/instructorSchemas';
 import { invalidateCourse, invalidateCourseLists } from './useCourses';
 import { useFormPhotos } from './useFormPhotos';
 import { TRANSCODE_POLL_INTERVAL_MS, useInstructorQueryOptions } from './useInstructorQueryOptions';
 import { useServices } from './useServices';
-import { discardCourseUploads } from './useUploads';
+import { discardUnusedVideos } from './useUploads';
+
+const MAX_PAGE_SIZE = 50;
 
 const ROOT_KEY = ['authoredCourses'];
 const LIST_KEY = [...ROOT_KEY, 'list'];
@@ -41,6 +45,29 @@ export async function cacheAuthoredCourse(course: AuthoredCourse): Promise<void>
   void queryClient.invalidateQueries({ queryKey: LIST_KEY });
 }
 
+/** Discards the edits, uploads and picked videos of a course that the phone holds. */
+export function discardLocalChanges(files: FileService, courseId: string): void {
+  removeDraft(courseId);
+  discardUnusedVideos(files, courseId, { modules: [] });
+}
+
+/** Discards the videos of the lessons that another phone has deleted or given another video. */
+export function discardSupersededVideos(files: FileService, course: AuthoredCourse): void {
+  discardUnusedVideos(files, course.id, findDraft(course.id)?.content ?? extractContent(course.revision));
+}
+
+async function fetchAuthoredCourse(files: FileService, courseId: string, signal: AbortSignal) {
+  try {
+    const course = await getAuthoredCourse(courseId, { signal });
+    discardSupersededVideos(files, course);
+    return course;
+  } catch (error) {
+    // Another phone has deleted the course.
+    if (hasErrorCode(error, 'not_found')) discardLocalChanges(files, courseId);
+    throw error;
+  }
+}
+
 function isTranscoding({ revision }: AuthoredCourse): boolean {
   const { lastFinishedId } = useUploadStore.getState();
   return listLessons(revision).some(
@@ -50,20 +77,30 @@ function isTranscoding({ revision }: AuthoredCourse): boolean {
   );
 }
 
+/** Loads every page, since the dashboard orders by state and the server by age. */
 export function useAuthoredCourses() {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...useInstructorQueryOptions(),
     ...cursorPagination,
     queryKey: LIST_KEY,
-    queryFn: ({ pageParam, signal }) => listAuthoredCourses({ cursor: pageParam }, { signal }),
+    queryFn: ({ pageParam, signal }) =>
+      listAuthoredCourses({ cursor: pageParam, limit: MAX_PAGE_SIZE }, { signal }),
   });
+  const { fetchNextPage } = query;
+  const pageCount = query.data?.pages.length;
+  const shouldFetchNextPage = query.hasNextPage && query.isSuccess && query.fetchStatus === 'idle';
+  useEffect(() => {
+    if (shouldFetchNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [shouldFetchNextPage, pageCount, fetchNextPage]);
+  return query;
 }
 
 export function useAuthoredCourse(courseId: string) {
+  const { files } = useServices();
   return useQuery({
     ...useInstructorQueryOptions(),
     queryKey: getCourseKey(courseId),
-    queryFn: ({ signal }) => getAuthoredCourse(courseId, { signal }),
+    queryFn: ({ signal }) => fetchAuthoredCourse(files, courseId, signal),
     // A reviewer may have decided since the last visit.
     staleTime: 0,
     refetchInterval: ({ state }) =>
@@ -86,6 +123,8 @@ export function useCreateCourse() {
       deletePhotoFiles(photos);
       return course;
     },
+    // After a lost response the course may exist.
+    onError: () => void invalidateAuthoredCourses(),
   });
 }
 
@@ -126,8 +165,7 @@ export function useDiscardCourse(courseId: string, hasLiveRevision: boolean) {
   return useMutation({
     mutationFn: () => discardCourseDraft(courseId),
     onSuccess: async () => {
-      removeDraft(courseId);
-      discardCourseUploads(files, courseId);
+      discardLocalChanges(files, courseId);
       await queryClient.invalidateQueries({ queryKey: hasLiveRevision ? ROOT_KEY : LIST_KEY });
     },
   });

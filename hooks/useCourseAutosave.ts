@@ -9,15 +9,18 @@ import type { FileService } from '../services/files';
 import {
   findUnsavedContent,
   rebaseDraft,
-  removeDraft,
   updateDraft,
   useCourseDraftStore,
 } from '../stores/courseDraftStore';
 import { listUnregisteredIds, useUploadStore } from '../stores/uploadStore';
 import type { CourseContent } from '../utils/courseContent';
-import { cacheAuthoredCourse, invalidateAuthoredCourses } from './useAuthoredCourses';
+import {
+  cacheAuthoredCourse,
+  discardLocalChanges,
+  discardSupersededVideos,
+  invalidateAuthoredCourses,
+} from './useAuthoredCourses';
 import { useServices } from './useServices';
-import { discardCourseUploads } from './useUploads';
 
 interface SaveJob {
   id: string;
@@ -34,7 +37,11 @@ function selectSaveJob(): SaveJob | undefined {
   return undefined;
 }
 
-async function saveDraft({ id, baseVersion, content }: SaveJob, signal: AbortSignal): Promise<void> {
+async function saveDraft(
+  files: FileService,
+  { id, baseVersion, content }: SaveJob,
+  signal: AbortSignal,
+): Promise<void> {
   updateDraft(id, { sentContent: content });
   try {
     const course = await retryRequest(
@@ -48,14 +55,14 @@ async function saveDraft({ id, baseVersion, content }: SaveJob, signal: AbortSig
     const course = await retryRequest(() => getAuthoredCourse(id, { signal }), signal);
     await cacheAuthoredCourse(course);
     rebaseDraft(course);
+    discardSupersededVideos(files, course);
   }
 }
 
 function recordRefusal(files: FileService, courseId: string, error: unknown): void {
   if (hasErrorCode(error, 'not_found')) {
     // Another phone has deleted the course.
-    removeDraft(courseId);
-    discardCourseUploads(files, courseId);
+    discardLocalChanges(files, courseId);
   } else {
     updateDraft(courseId, { sentContent: undefined, refusal: getRefusalCode(error) ?? 'internal' });
   }
@@ -69,7 +76,7 @@ export function useCourseAutosave(): void {
       startQueueWorker({
         stores: [useCourseDraftStore, useUploadStore],
         selectJob: selectSaveJob,
-        runJob: saveDraft,
+        runJob: (job, signal) => saveDraft(files, job, signal),
         handleFailure: ({ id }, error) => recordRefusal(files, id, error),
       }),
     [files],

@@ -10,9 +10,9 @@ import {
   useCourseDraftStore,
 } from '../stores/courseDraftStore';
 import { listUnregisteredIds, useUploadStore } from '../stores/uploadStore';
-import { type CourseEdit, extractContent, listVideoIds } from '../utils/courseContent';
+import { type CourseEdit, extractContent } from '../utils/courseContent';
 import { useServices } from './useServices';
-import { discardUpload } from './useUploads';
+import { discardUnusedVideos } from './useUploads';
 
 export type SaveState = 'saved' | 'saving' | 'savedOnPhone' | 'refused';
 
@@ -23,14 +23,9 @@ export function useCourseDraft(course: AuthoredCourse) {
 
   /** Applies `edit`, and cancels the uploads of the videos that it removes. */
   function editCourse(edit: CourseEdit): void {
-    const previousContent = findDraft(course.id)?.content ?? savedContent;
-    const nextContent = edit(previousContent);
+    const nextContent = edit(findDraft(course.id)?.content ?? savedContent);
     setDraftContent(course, nextContent);
-
-    const remainingVideoIds = listVideoIds(nextContent);
-    listVideoIds(previousContent)
-      .filter((videoId) => !remainingVideoIds.includes(videoId))
-      .forEach((videoId) => discardUpload(files, videoId));
+    discardUnusedVideos(files, course.id, nextContent);
   }
 
   return { content: localContent ?? savedContent, editCourse };

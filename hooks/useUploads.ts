@@ -1,9 +1,9 @@
 // The upload queue as screens see it: what an upload is doing, and the actions on it.
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { FileService } from '../services/files';
 import { useIsOffline, useIsOnWifi } from '../stores/connectivityStore';
+import { type KeptVideo, removeKeptVideo, usePickedVideoStore } from '../stores/pickedVideoStore';
 import {
   addUpload,
   findUpload,
@@ -15,16 +15,11 @@ import {
   type UploadTarget,
   useUploadStore,
 } from '../stores/uploadStore';
-import { useServices } from './useServices';
+import { type CourseContent, listLessons, listVideoIds } from '../utils/courseContent';
+import { discardKeptVideo } from './usePickedVideos';
 
 export type UploadActivity =
   'uploading' | 'retrying' | 'queued' | 'waitingForWifi' | 'offline' | 'paused' | 'failed';
-
-interface NewUpload {
-  uri: string;
-  target: UploadTarget;
-  allowsMobileData: boolean;
-}
 
 export function useUpload(videoId: string | undefined): QueuedUpload | undefined {
   return useUploadStore((state) => findUpload(videoId, state));
@@ -57,27 +52,35 @@ export function retryUpload(upload: QueuedUpload): string {
   return isClosed ? restart.id : upload.id;
 }
 
-/** Keeps a picked video and queues it. The mutation resolves to the ID of the video. */
-export function useEnqueueUpload(onSuccess?: (videoId: string) => void) {
-  const { files } = useServices();
-  return useMutation({
-    mutationFn: async ({ uri, ...upload }: NewUpload) => {
-      const id = randomUUID();
-      addUpload({ id, file: await files.keepFile(uri), ...upload });
-      return id;
-    },
-    onSuccess,
-  });
+/** Moves `video` to the upload queue, and returns its ID. */
+export function enqueueUpload(video: KeptVideo, target: UploadTarget, allowsMobileData: boolean): string {
+  const id = randomUUID();
+  addUpload({ id, file: video.file, target, allowsMobileData });
+  removeKeptVideo(video);
+  return id;
 }
 
-/** Cancels an upload and deletes its file. Does nothing for a video that is not in the queue. */
-export function discardUpload(files: FileService, id: string): void {
-  const upload = findUpload(id);
-  if (!upload) return;
+/** Cancels an upload and deletes its file. */
+export function discardUpload(files: FileService, { id, file }: QueuedUpload): void {
   removeCancelledUpload(id);
-  void files.deleteFile(upload.file);
+  void files.deleteFile(file);
 }
 
-export function discardCourseUploads(files: FileService, courseId: string): void {
-  listCourseUploads(useUploadStore.getState(), courseId).forEach(({ id }) => discardUpload(files, id));
+/** Discards the course's uploads and picked videos that no lesson of `content` is waiting for. */
+export function discardUnusedVideos(
+  files: FileService,
+  courseId: string,
+  content: Pick<CourseContent, 'modules'>,
+): void {
+  const videoIds = listVideoIds(content);
+  for (const upload of listCourseUploads(useUploadStore.getState(), courseId)) {
+    if (!videoIds.includes(upload.id)) discardUpload(files, upload);
+  }
+
+  const lessonIds = listLessons(content).map((lesson) => lesson.id);
+  for (const video of usePickedVideoStore.getState().videos) {
+    const { target } = video;
+    const isOfCourse = target.kind === 'lesson' && target.courseId === courseId;
+    if (isOfCourse && !lessonIds.includes(target.lessonId)) discardKeptVideo(files, video);
+  }
 }

@@ -1,5 +1,6 @@
 // The media picker's use of permissions and units, on a mocked expo-image-picker.
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   PermissionStatus,
@@ -10,6 +11,7 @@ import { createMediaPickerService } from './mediaPicker';
 
 jest.mock('expo-image-picker', () => ({
   PermissionStatus: { GRANTED: 'granted', DENIED: 'denied' },
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -57,3 +59,25 @@ test('the duration of a video is in seconds', async () => {
     media: { uri: asset.uri, durationSec: 90.5 },
   });
 });
+
+test("a video is recovered from the library's pending result", async () => {
+  const asset = {
+    type: 'video',
+    uri: 'file:///cache/video.mp4',
+    width: 1920,
+    height: 1080,
+    duration: 5000,
+  } as const;
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+  expect(await picker.recoverVideo()).toEqual({ uri: asset.uri, durationSec: 5 });
+});
+
+test.each([null, { code: 'ERR_PICKER', message: 'failed' }])(
+  'the pending result %j holds no video',
+  async (result) => {
+    jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await picker.recoverVideo()).toBeUndefined();
+  },
+);

@@ -1,6 +1,7 @@
 // Takes a photo or a video from the camera or the gallery. Photos are resized and saved as JPEG.
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -29,6 +30,11 @@ export interface MediaPickerService {
   pickPhoto: (source: MediaSource) => Promise<PickResult<PickedPhoto>>;
   /** `maxDurationSec` stops a recording. A video from the gallery can be longer. */
   pickVideo: (source: MediaSource, maxDurationSec: number) => Promise<PickResult<PickedVideo>>;
+  /**
+   * Returns the video of a pick during which Android destroyed the app's activity. The library cannot
+   * recover one after Android has killed the process.
+   */
+  recoverVideo: () => Promise<PickedVideo | undefined>;
 }
 
 const MAX_PHOTO_EDGE_PX = 1280;
@@ -86,5 +92,10 @@ export function createMediaPickerService(): MediaPickerService {
     pickPhoto: (source) => pickMedia(source, { mediaTypes: 'images' }, resizePhoto),
     pickVideo: (source, maxDurationSec) =>
       pickMedia(source, { mediaTypes: 'videos', videoMaxDuration: maxDurationSec }, describeVideo),
+    async recoverVideo() {
+      const result = await getPendingResultAsync();
+      const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+      return asset?.type === 'video' ? describeVideo(asset) : undefined;
+    },
   };
 }

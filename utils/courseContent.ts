@@ -18,7 +18,7 @@ export function listLessons<Lesson>({ modules }: { modules: { lessons: Lesson[] 
   return modules.flatMap((module) => module.lessons);
 }
 
-export function listVideoIds(content: CourseContent): string[] {
+export function listVideoIds(content: Pick<CourseContent, 'modules'>): string[] {
   return listLessons(content).flatMap((lesson) => lesson.videoId ?? []);
 }
 

@@ -5,6 +5,8 @@ import { listLessons } from './courseContent';
 export type LessonState =
   /** `unfinished` is an upload that another phone, or an earlier installation, started. */
   | { name: 'missing' | 'unfinished' | 'processing' }
+  /** A video is picked, and its upload has not been started. */
+  | { name: 'picked'; sizeBytes: number }
   | { name: 'ready' | 'failed'; video: Video }
   | { name: 'blocked'; reason: string };
 

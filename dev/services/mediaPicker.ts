@@ -5,7 +5,7 @@ export function createBrowserMediaPickerService(): MediaPickerService {
   const devicePicker = createMediaPickerService();
 
   return {
-    pickPhoto: devicePicker.pickPhoto,
+    ...devicePicker,
     async pickVideo(source, maxDurationSec) {
       const result = await devicePicker.pickVideo(source, maxDurationSec);
       if (result.status !== 'picked') {

@@ -4,6 +4,7 @@ import type { MediaPickerService, PickedPhoto, PickedVideo, PickResult } from '.
 export type FakeMediaPickerService = MediaPickerService & {
   photoResult: PickResult<PickedPhoto>;
   videoResult: PickResult<PickedVideo>;
+  recoverableVideo?: PickedVideo;
 };
 
 export function createFakeMediaPickerService(): FakeMediaPickerService {
@@ -12,6 +13,7 @@ export function createFakeMediaPickerService(): FakeMediaPickerService {
     videoResult: { status: 'picked', media: { uri: 'file:///cache/video.mp4', durationSec: 60 } },
     pickPhoto: async () => picker.photoResult,
     pickVideo: async () => picker.videoResult,
+    recoverVideo: async () => picker.recoverableVideo,
   };
   return picker;
 }

@@ -116,6 +116,20 @@ describe('outline', () => {
     expect(screen.getByText('Longer than 60 minutes')).toBeOnTheScreen();
   });
 
+  test('a course of 300 lessons renders only its first modules', async () => {
+    const modules = Array.from({ length: 50 }, (_, moduleIndex) =>
+      buildRevisionModule(
+        `Module ${moduleIndex}`,
+        Array.from({ length: 6 }, (_, index) => buildRevisionLesson(`Lesson ${moduleIndex}.${index}`)),
+      ),
+    );
+
+    await renderCourse({ modules });
+
+    expect(await screen.findByText('Lesson 0.0')).toBeOnTheScreen();
+    expect(screen.queryByText('Lesson 49.5')).not.toBeOnTheScreen();
+  });
+
   test('Play opens the video of a ready lesson', async () => {
     const { navigations } = await renderCourseEditor();
 

@@ -9,43 +9,49 @@ import type { RootScreenProps } from '../../app/routes';
 import { Card } from '../../components/Card';
 import { CategoryField } from '../../components/CategoryField';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Illustration } from '../../components/Illustration';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { useEnqueueUpload } from '../../hooks/useUploads';
+import { useKeptVideo } from '../../hooks/usePickedVideos';
+import { enqueueUpload } from '../../hooks/useUploads';
+import { findKeptVideo, type PickTarget } from '../../stores/pickedVideoStore';
 import { shortSchema } from '../../utils/instructorSchemas';
 import { PickedVideoCard } from './uploads/PickedVideoCard';
 import { UploadButtons } from './uploads/UploadButtons';
-import { type CheckedVideo, VideoSourceOptions } from './uploads/VideoSourceOptions';
+import { VideoSourceOptions } from './uploads/VideoSourceOptions';
+
+const PICK_TARGET: PickTarget = { kind: 'short' };
 
 export function NewShortScreen({ navigation }: RootScreenProps<'NewShort'>) {
   const { t } = useTranslation('instructor');
-  const [video, setVideo] = useState<CheckedVideo>();
+  const video = useKeptVideo(PICK_TARGET);
+  const [isQueued, setIsQueued] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(shortSchema),
     defaultValues: { title: '' },
   });
-  const queueing = useEnqueueUpload();
 
   // An effect, so that the guard has been lifted before the screen closes.
   useEffect(() => {
-    if (queueing.isSuccess) navigation.popTo('AuthoredShorts');
-  }, [navigation, queueing.isSuccess]);
+    if (isQueued) navigation.popTo('AuthoredShorts');
+  }, [navigation, isQueued]);
 
-  function queueShort(uri: string, allowsMobileData: boolean) {
-    void handleSubmit((fields) =>
-      queueing.mutate({ uri, target: { kind: 'short', ...fields }, allowsMobileData }),
-    )();
+  function queueShort(allowsMobileData: boolean) {
+    void handleSubmit((fields) => {
+      // Read from the store, so that a second tap finds the video already queued.
+      const keptVideo = findKeptVideo(PICK_TARGET);
+      if (keptVideo) enqueueUpload(keptVideo, { kind: 'short', ...fields }, allowsMobileData);
+      setIsQueued(true);
+    })();
   }
 
   return (
     <FormScreen header={<ScreenHeader title={t('shorts.new')} />}>
       {video ? (
         <>
-          <PickedVideoCard video={video} onChange={() => setVideo(undefined)} />
+          <PickedVideoCard video={video} />
           <TextField
             control={control}
             name="title"
@@ -56,12 +62,7 @@ export function NewShortScreen({ navigation }: RootScreenProps<'NewShort'>) {
           <CategoryField control={control} name="category" label={t('details.category')} />
           {/* Not a pinned footer: with the mobile data notice it would leave no room above the keyboard. */}
           <View className="gap-2">
-            <ErrorNotice error={queueing.error} />
-            <UploadButtons
-              sizeBytes={video.sizeBytes}
-              isBusy={formState.isSubmitting || queueing.isPending}
-              onUpload={(allowsMobileData) => queueShort(video.uri, allowsMobileData)}
-            />
+            <UploadButtons sizeBytes={video.file.sizeBytes} onUpload={queueShort} />
           </View>
         </>
       ) : (
@@ -71,11 +72,11 @@ export function NewShortScreen({ navigation }: RootScreenProps<'NewShort'>) {
             {t('shorts.prompt')}
           </Text>
           <Card className="gap-3 p-3.5">
-            <VideoSourceOptions kind="short" onPick={setVideo} />
+            <VideoSourceOptions target={PICK_TARGET} />
           </Card>
         </>
       )}
-      <DiscardChangesGuard hasChanges={(formState.isDirty || !!video) && !queueing.isSuccess} />
+      <DiscardChangesGuard hasChanges={formState.isDirty && !isQueued} />
     </FormScreen>
   );
 }

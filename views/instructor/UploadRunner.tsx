@@ -4,6 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useCourseAutosave } from '../../hooks/useCourseAutosave';
 import { useActiveUploadId } from '../../hooks/useUploads';
 import { useUploadWorker } from '../../hooks/useUploadWorker';
+import { InterruptedRecordingSheet } from './uploads/InterruptedRecordingSheet';
 
 function KeepAwake() {
   // Releasing the lock fails when Android has already destroyed the activity.
@@ -14,5 +15,11 @@ function KeepAwake() {
 export function UploadRunner() {
   useCourseAutosave();
   useUploadWorker();
-  return useActiveUploadId() ? <KeepAwake /> : null;
+  const isUploading = useActiveUploadId() !== undefined;
+  return (
+    <>
+      {isUploading && <KeepAwake />}
+      <InterruptedRecordingSheet />
+    </>
+  );
 }

@@ -111,7 +111,7 @@ test('a paused upload keeps its progress and continues on Resume', async () => {
   expect(await waitForProcessing()).toBeOnTheScreen();
 });
 
-test('a cancelled upload leaves the server, the phone and the lesson', async () => {
+test('a cancelled upload is removed from the server, the phone and the lesson', async () => {
   const { services } = await startStalledUpload();
 
   await chooseLessonAction('Bran', 'Cancel upload');
@@ -129,6 +129,33 @@ test('deleting a lesson cancels its upload', async () => {
   await pressButton('Delete lesson');
 
   await waitFor(() => expect(fakeApi.getRequests('DELETE /uploads/:id')).toHaveLength(1));
+});
+
+describe('a change from another phone', () => {
+  async function reopenAfterChange(changeCourse: (server: FakeAuthoringServer) => void) {
+    const { server, services } = await startStalledUpload();
+    await screen.findByText('Draft saved');
+    await restartWithStore(useUploadStore);
+    changeCourse(server);
+    await renderCourseEditor(server, services);
+    return services;
+  }
+
+  test('that deletes the lesson cancels its upload', async () => {
+    await reopenAfterChange((server) => (server.course = buildAuthoredCourse({ modules: [] })));
+
+    await waitFor(() => expect(fakeApi.getRequests('DELETE /uploads/:id')).toHaveLength(1));
+  });
+
+  test('that keeps the lesson keeps its upload', async () => {
+    const { files } = await reopenAfterChange((server) => {
+      server.course = { ...server.course, reviewReason: 'Too quiet.' };
+    });
+
+    await screen.findByText('Too quiet.');
+
+    expect(files.keptFiles.size).toBe(1);
+  });
 });
 
 test('the screen is kept awake during an upload', async () => {

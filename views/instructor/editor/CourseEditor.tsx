@@ -3,17 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { AuthoredCourse } from '../../../api/generated';
 import { OfflineBanner } from '../../../components/OfflineBanner';
-import { RefreshableScrollView } from '../../../components/RefreshableScrollView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useCourseDraft } from '../../../hooks/useCourseDraft';
 import type { Refetch } from '../../../hooks/usePullToRefresh';
-import { CourseActions } from './CourseActions';
-import { CourseDetailsCard } from './CourseDetailsCard';
 import { CourseOutline } from './CourseOutline';
 import { EditorContext } from './editorContext';
-import { ReviewNotice } from './ReviewNotice';
-import { SaveRefusalNotice } from './SaveRefusalNotice';
 import { SaveStateBadge } from './SaveStateBadge';
 import { SubmitFooter } from './SubmitFooter';
 import { WithdrawFooter } from './WithdrawFooter';
@@ -31,13 +26,7 @@ export function CourseEditor({ course, onRefresh }: { course: AuthoredCourse; on
         footer={!hasNothingToSubmit && (isEditable ? <SubmitFooter /> : <WithdrawFooter />)}
       >
         <OfflineBanner detail={t('editor.offlineDetail')} />
-        <RefreshableScrollView onRefresh={onRefresh} contentClassName="gap-3 px-4 pb-6 pt-1">
-          <SaveRefusalNotice />
-          <ReviewNotice />
-          <CourseDetailsCard />
-          <CourseOutline />
-          <CourseActions />
-        </RefreshableScrollView>
+        <CourseOutline onRefresh={onRefresh} />
       </Screen>
     </EditorContext>
   );

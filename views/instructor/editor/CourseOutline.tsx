@@ -1,45 +1,55 @@
-// The modules of the course, and the button that adds one.
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+// The editor's scrolling content. Only the modules near the viewport are rendered.
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { MAX_MODULE_COUNT } from '../../../constants/limits';
-import { addModule, listLessons } from '../../../utils/courseContent';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { type Refetch, usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { listLessons } from '../../../utils/courseContent';
 import { EmptySection } from '../shared/EmptySection';
+import { AddModuleButton } from './AddModuleButton';
+import { CourseActions } from './CourseActions';
+import { CourseDetailsCard } from './CourseDetailsCard';
 import { useEditor } from './editorContext';
 import { ModuleSection } from './ModuleSection';
-import { TitleSheet } from './TitleSheet';
+import { ReviewNotice } from './ReviewNotice';
+import { SaveRefusalNotice } from './SaveRefusalNotice';
 
-export function CourseOutline() {
+const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN };
+
+export function CourseOutline({ onRefresh }: { onRefresh: Refetch }) {
   const { t } = useTranslation('instructor');
-  const { content, isEditable, editCourse } = useEditor();
-  const [isAdding, setIsAdding] = useState(false);
-  const isFull = content.modules.length >= MAX_MODULE_COUNT;
+  const { content, isEditable } = useEditor();
+  const refreshProps = usePullToRefresh(onRefresh);
 
-  return (
-    <>
+  const header = (
+    <View className="gap-3 pt-1">
+      <SaveRefusalNotice />
+      <ReviewNotice />
+      <CourseDetailsCard />
+    </View>
+  );
+  const footer = (
+    <View className="gap-3 pb-6 pt-3">
       {content.modules.length === 0 && <EmptySection illustration="book" message={t('editor.noModules')} />}
-      {content.modules.map((module, index) => (
-        <ModuleSection key={module.id} module={module} index={index} />
-      ))}
       {listLessons(content).length === 1 && <Notice tone="warning" message={t('editor.onlyLessonWarning')} />}
-      {isEditable && (
-        <Button
-          label={isFull ? t('module.limit', { max: MAX_MODULE_COUNT }) : t('module.add')}
-          icon="add"
-          variant="tonal"
-          isDisabled={isFull}
-          onPress={() => setIsAdding(true)}
-        />
-      )}
-      <TitleSheet
-        isVisible={isAdding}
-        subject="module"
-        onSave={(title) => editCourse((previous) => addModule(previous, randomUUID(), title))}
-        onClose={() => setIsAdding(false)}
-      />
-    </>
+      {isEditable && <AddModuleButton />}
+      <CourseActions />
+    </View>
+  );
+  return (
+    <FlashList
+      data={content.modules}
+      keyExtractor={(module) => module.id}
+      // The key stops a recycled cell from carrying one module's sheets and typed title to another.
+      renderItem={({ item, index }) => <ModuleSection key={item.id} module={item} index={index} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<RefreshControl {...refreshProps} />}
+    />
   );
 }

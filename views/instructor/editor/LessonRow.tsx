@@ -7,10 +7,11 @@ import type { LessonDraft } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useKeptVideo } from '../../../hooks/usePickedVideos';
 import { useUpload } from '../../../hooks/useUploads';
 import { useUploadStore } from '../../../stores/uploadStore';
 import { listLessons, updateLesson } from '../../../utils/courseContent';
-import { getLessonState } from '../../../utils/lessonState';
+import { getLessonState, type LessonState } from '../../../utils/lessonState';
 import { formatBytes } from '../../../utils/numbers';
 import { joinMetadata } from '../../../utils/text';
 import { describeVideoFailure } from '../uploads/describeVideoFailure';
@@ -21,6 +22,7 @@ import { LessonMenu, type LessonSheet } from './LessonMenu';
 
 const STATE_BADGES = {
   missing: { label: 'addVideo', tone: 'warning' },
+  picked: { label: 'upload', tone: 'warning' },
   unfinished: { label: 'replace', tone: 'error' },
   processing: { label: 'processing', tone: 'info' },
   ready: { label: 'ready', tone: 'success' },
@@ -33,11 +35,12 @@ export function LessonRow({ lesson }: { lesson: LessonDraft }) {
   const { formatDuration } = useFormatters();
   const { course, content, isEditable, editCourse } = useEditor();
   const upload = useUpload(lesson.videoId);
-  const state = getLessonState(
-    lesson,
-    course.revision,
-    useUploadStore((uploads) => uploads.lastFinishedId),
-  );
+  const keptVideo = useKeptVideo({ kind: 'lesson', courseId: course.id, lessonId: lesson.id });
+  const lastFinishedId = useUploadStore((uploads) => uploads.lastFinishedId);
+  const state: LessonState =
+    keptVideo && isEditable
+      ? { name: 'picked', sizeBytes: keptVideo.file.sizeBytes }
+      : getLessonState(lesson, course.revision, lastFinishedId);
   const [sheet, setSheet] = useState<LessonSheet>();
   const badge = STATE_BADGES[state.name];
   const previewLabel = listLessons(content)[0]?.id === lesson.id && t('lesson.freePreview');
@@ -46,6 +49,8 @@ export function LessonRow({ lesson }: { lesson: LessonDraft }) {
     switch (state.name) {
       case 'missing':
         return joinMetadata(t('lesson.noVideo'), previewLabel);
+      case 'picked':
+        return joinMetadata(t('lesson.notUploaded'), formatBytes(state.sizeBytes));
       case 'unfinished':
         return t('video.unfinished');
       case 'processing':
@@ -67,7 +72,7 @@ export function LessonRow({ lesson }: { lesson: LessonDraft }) {
       <Pressable
         role="button"
         disabled={!isEditable && state.name !== 'ready'}
-        onPress={() => setSheet('menu')}
+        onPress={() => setSheet(state.name === 'picked' ? 'video' : 'menu')}
         className="min-h-14 flex-1 flex-row items-center gap-2 py-2.5 active:opacity-60"
       >
         <View className="flex-1 gap-0.5">

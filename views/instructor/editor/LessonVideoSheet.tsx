@@ -1,44 +1,38 @@
 // Picks a lesson's video, shows its size, and queues its upload.
-import { useState } from 'react';
-
 import type { LessonDraft } from '../../../api/generated';
 import { BottomSheet } from '../../../components/BottomSheet';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { useEnqueueUpload } from '../../../hooks/useUploads';
+import { useKeptVideo } from '../../../hooks/usePickedVideos';
+import { enqueueUpload } from '../../../hooks/useUploads';
+import type { KeptVideo, PickTarget } from '../../../stores/pickedVideoStore';
 import { updateLesson } from '../../../utils/courseContent';
 import { PickedVideoCard } from '../uploads/PickedVideoCard';
 import { UploadButtons } from '../uploads/UploadButtons';
-import { type CheckedVideo, VideoSourceOptions } from '../uploads/VideoSourceOptions';
+import { VideoSourceOptions } from '../uploads/VideoSourceOptions';
 import { useEditor } from './editorContext';
 
 export function LessonVideoSheet({ lesson, onClose }: { lesson: LessonDraft; onClose: () => void }) {
   const { course, editCourse } = useEditor();
-  const [video, setVideo] = useState<CheckedVideo>();
-  const queueing = useEnqueueUpload((videoId) => {
+  const target: PickTarget = { kind: 'lesson', courseId: course.id, lessonId: lesson.id };
+  const video = useKeptVideo(target);
+
+  function queueVideo(keptVideo: KeptVideo, allowsMobileData: boolean) {
+    const videoId = enqueueUpload(keptVideo, { kind: 'lesson', courseId: course.id }, allowsMobileData);
     editCourse((previous) => updateLesson(previous, lesson.id, { videoId }));
     onClose();
-  });
+  }
 
   return (
     <BottomSheet isVisible title={lesson.title} onClose={onClose}>
       {video ? (
         <>
-          <PickedVideoCard video={video} onChange={() => setVideo(undefined)} />
-          <ErrorNotice error={queueing.error} />
+          <PickedVideoCard video={video} />
           <UploadButtons
-            sizeBytes={video.sizeBytes}
-            isBusy={queueing.isPending}
-            onUpload={(allowsMobileData) =>
-              queueing.mutate({
-                uri: video.uri,
-                target: { kind: 'lesson', courseId: course.id },
-                allowsMobileData,
-              })
-            }
+            sizeBytes={video.file.sizeBytes}
+            onUpload={(allowsMobileData) => queueVideo(video, allowsMobileData)}
           />
         </>
       ) : (
-        <VideoSourceOptions kind="lesson" onPick={setVideo} />
+        <VideoSourceOptions target={target} />
       )}
     </BottomSheet>
   );

@@ -17,7 +17,7 @@ export function ModuleSection({ module, index }: { module: ModuleDraft; index: n
   const { isEditable, editCourse } = useEditor();
 
   return (
-    <View className="mt-1 gap-3">
+    <View className="gap-3 pt-4">
       <SectionHeader
         title={t('module.heading', { number: index + 1, title: module.title })}
         trailing={isEditable && <ModuleMenu module={module} index={index} />}

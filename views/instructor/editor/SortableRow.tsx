@@ -37,9 +37,9 @@ export function SortableRow({
   const dragGesture = usePanGesture({
     minDistance: ACTIVATION_DISTANCE,
     onUpdate: ({ translationY }) => drag.set({ index, translationY }),
-    onDeactivate: ({ translationY }) => {
+    onDeactivate: ({ translationY, canceled }) => {
       const dropIndex = findDropIndex(rowHeights, { index, translationY });
-      if (dropIndex === index) drag.set(null);
+      if (canceled || dropIndex === index) drag.set(null);
       else scheduleOnRN(onDrop, dropIndex);
     },
   });

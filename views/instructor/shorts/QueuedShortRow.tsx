@@ -35,7 +35,7 @@ export function QueuedShortRow({ uploadId }: { uploadId: string }) {
       </ListRow>
       {isCancelling && (
         <CancelUploadSheet
-          onConfirm={() => discardUpload(files, uploadId)}
+          onConfirm={() => discardUpload(files, upload)}
           onClose={() => setIsCancelling(false)}
         />
       )}

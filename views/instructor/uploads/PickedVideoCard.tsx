@@ -1,17 +1,23 @@
-// The length and size of a picked video, with a way to pick another.
+// The length and size of a picked video, with a way to remove it.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { IconButton } from '../../../components/IconButton';
 import { Illustration } from '../../../components/Illustration';
 import { ListRow } from '../../../components/ListRow';
+import { discardKeptVideo } from '../../../hooks/usePickedVideos';
+import { useServices } from '../../../hooks/useServices';
+import type { KeptVideo } from '../../../stores/pickedVideoStore';
 import { formatClock } from '../../../utils/duration';
 import { formatBytes } from '../../../utils/numbers';
 import { joinMetadata } from '../../../utils/text';
-import type { CheckedVideo } from './VideoSourceOptions';
 
-export function PickedVideoCard({ video, onChange }: { video: CheckedVideo; onChange: () => void }) {
+export function PickedVideoCard({ video }: { video: KeptVideo }) {
   const { t } = useTranslation('instructor');
+  const { files } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card>
       <ListRow
@@ -20,9 +26,25 @@ export function PickedVideoCard({ video, onChange }: { video: CheckedVideo; onCh
         titleWeight="semibold"
         subtitle={joinMetadata(
           video.durationSec > 0 && formatClock(video.durationSec),
-          formatBytes(video.sizeBytes),
+          formatBytes(video.file.sizeBytes),
         )}
-        trailing={<Button variant="text" size="compact" label={t('change')} onPress={onChange} />}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            accessibilityLabel={t('video.remove')}
+            onPress={() => setIsConfirming(true)}
+            className="-mr-2"
+          />
+        }
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        isDestructive
+        title={t('video.removeTitle')}
+        message={t('video.removeMessage')}
+        confirmLabel={t('video.remove')}
+        onConfirm={() => discardKeptVideo(files, video)}
+        onClose={() => setIsConfirming(false)}
       />
     </Card>
   );

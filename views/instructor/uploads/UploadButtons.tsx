@@ -8,11 +8,10 @@ import { formatBytes } from '../../../utils/numbers';
 
 interface UploadButtonsProps {
   sizeBytes: number;
-  isBusy: boolean;
   onUpload: (allowsMobileData: boolean) => void;
 }
 
-export function UploadButtons({ sizeBytes, isBusy, onUpload }: UploadButtonsProps) {
+export function UploadButtons({ sizeBytes, onUpload }: UploadButtonsProps) {
   const { t } = useTranslation('instructor');
   const isOnWifi = useIsOnWifi();
   const size = formatBytes(sizeBytes);
@@ -22,7 +21,6 @@ export function UploadButtons({ sizeBytes, isBusy, onUpload }: UploadButtonsProp
       <Button
         label={t('upload.start', { size })}
         icon="cloud-upload-outline"
-        isBusy={isBusy}
         onPress={() => onUpload(!isOnWifi)}
       />
       {!isOnWifi && (
@@ -30,7 +28,6 @@ export function UploadButtons({ sizeBytes, isBusy, onUpload }: UploadButtonsProp
           label={t('upload.waitForWifi')}
           icon="wifi"
           variant="neutral"
-          isDisabled={isBusy}
           onPress={() => onUpload(false)}
         />
       )}
