@@ -1,7 +1,8 @@
 // Sign-in, from the phone number to Home.
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { UserUpdate } from '../api/generated';
+import { lg } from '../locales/lg';
 import { buildUser, SESSION_TOKEN } from '../test/builders/user';
 import { failWith, fakeApi } from '../test/fakes/api';
 import { renderApp } from '../test/renderApp';
@@ -114,6 +115,24 @@ test('the language chosen before sign-in applies to the screen and the SMS', asy
     phone: '+256772123456',
     language: 'lg',
   });
+});
+
+test('switching the language translates the error on screen', async () => {
+  await requestCode('0772 12345');
+  await screen.findByText(/too few digits/);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Luganda' }));
+
+  expect(await screen.findByText(lg.errors.fields.phone_too_short)).toBeOnTheScreen();
+});
+
+test('sign-in says when the phone is offline', async () => {
+  const { services } = await renderApp();
+  await screen.findByLabelText('Phone number');
+
+  await act(() => services.network.setConnectionType('none'));
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
 
 test('a fresh install adopts the language of the account', async () => {

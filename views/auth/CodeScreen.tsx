@@ -16,13 +16,13 @@ import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { ResendCodeButton } from '../../components/ResendCodeButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestSignInCode, useSignIn } from '../../hooks/useSession';
 import { showToast } from '../../stores/toastStore';
 import { formatClock } from '../../utils/duration';
 import { codeSchema } from '../../utils/formSchemas';
 import { formatPhone } from '../../utils/phone';
+import { StepHeading } from './StepHeading';
 
 const codeFormSchema = z.object({ code: codeSchema });
 
@@ -75,12 +75,11 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
         </>
       }
     >
-      <View className="gap-2">
-        <Text variant="title" role="heading">
-          {t('code.title')}
-        </Text>
-        <Text color="onSurfaceVariant">{t('code.sentTo', { phone: formatPhone(phone) })}</Text>
-      </View>
+      <StepHeading
+        title={t('code.title')}
+        message={t('code.sentTo', { phone: formatPhone(phone) })}
+        illustration="phone"
+      />
       <CodeField control={form.control} name="code" onComplete={submit} />
       {lockoutSec > 0 ? (
         <Notice

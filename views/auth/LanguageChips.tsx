@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { chooseLanguage, useLanguage } from '../../stores/languageStore';
 
-export function LanguageChips() {
+export function LanguageChips({ onChange }: { onChange: () => void }) {
   const language = useLanguage();
   return (
     <View role="radiogroup" className="flex-row justify-center gap-2">
@@ -14,7 +14,10 @@ export function LanguageChips() {
           key={value}
           label={label}
           isSelected={value === language}
-          onPress={() => chooseLanguage(value)}
+          onPress={() => {
+            chooseLanguage(value);
+            onChange();
+          }}
         />
       ))}
     </View>

@@ -1,15 +1,13 @@
 // Asks a new user for their name, district and enterprises.
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FormErrorNotice } from '../../components/FormErrorNotice';
 import { FormScreen } from '../../components/FormScreen';
-import { Illustration } from '../../components/Illustration';
-import { Text } from '../../components/Text';
 import { useSignOut } from '../../hooks/useSession';
 import { ProfileFields } from '../profile/ProfileFields';
 import { useProfileForm } from '../profile/useProfileForm';
+import { StepHeading } from './StepHeading';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation('auth');
@@ -24,15 +22,12 @@ export function ProfileSetupScreen() {
         </>
       }
     >
-      <View className="flex-row items-center gap-4 pt-4">
-        <View className="flex-1 gap-1">
-          <Text variant="title" role="heading">
-            {t('setup.title')}
-          </Text>
-          <Text color="onSurfaceVariant">{t('setup.subtitle')}</Text>
-        </View>
-        <Illustration name="seedling" size={72} />
-      </View>
+      <StepHeading
+        title={t('setup.title')}
+        message={t('setup.subtitle')}
+        illustration="seedling"
+        className="pt-4"
+      />
       <ProfileFields control={control} />
       <Button
         variant="text"

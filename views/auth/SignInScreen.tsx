@@ -15,6 +15,7 @@ import { Notice } from '../../components/Notice';
 import { PhoneField } from '../../components/PhoneField';
 import { Text } from '../../components/Text';
 import { useRequestSignInCode } from '../../hooks/useSession';
+import { useIsOffline } from '../../stores/connectivityStore';
 import { useSessionStore, useUserStore } from '../../stores/sessionStore';
 import { phoneSchema } from '../../utils/formSchemas';
 import { formatPhoneForInput } from '../../utils/phone';
@@ -24,7 +25,8 @@ import { LanguageChips } from './LanguageChips';
 const signInSchema = z.object({ phone: phoneSchema });
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'common']);
+  const isOffline = useIsOffline();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const previousPhone = useUserStore((state) => state.user?.phone ?? '');
   const requestCode = useRequestSignInCode();
@@ -46,6 +48,12 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
     }
   });
 
+  // A form holds its errors as translated text.
+  function refreshErrors() {
+    form.clearErrors('root');
+    if (form.getFieldState('phone').invalid) void form.trigger();
+  }
+
   return (
     <FormScreen
       hasTopInset={false}
@@ -64,6 +72,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         <Text color="onSurfaceVariant">{t('signIn.subtitle')}</Text>
       </View>
       {hasExpired && <Notice message={t('signIn.sessionExpired')} />}
+      {isOffline && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={t('common:states.offline')}
+          message={t('common:states.offlineMessage')}
+        />
+      )}
       <PhoneField
         control={form.control}
         name="phone"
@@ -71,7 +87,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         hint={t('signIn.phoneHint')}
         onSubmitEditing={() => void submit()}
       />
-      <LanguageChips />
+      <LanguageChips onChange={refreshErrors} />
     </FormScreen>
   );
 }
