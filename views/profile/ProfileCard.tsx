@@ -19,7 +19,9 @@ export function ProfileCard({ user, onEdit }: { user: User; onEdit: () => void }
       <View className="flex-row items-center gap-3">
         <Avatar name={user.name} size={56} />
         <View className="flex-1 gap-0.5">
-          <Text variant="section">{user.name}</Text>
+          <Text variant="section" numberOfLines={3}>
+            {user.name}
+          </Text>
           <Text variant="metadata">{joinMetadata(formatPhone(user.phone), user.district)}</Text>
         </View>
         <IconButton
