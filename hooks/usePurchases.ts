@@ -1,9 +1,7 @@
 // Purchases: sending a payment prompt, polling its outcome, and the history.
 import { type InfiniteData, skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 
-import { hasErrorCode, isTransientError } from '../api/apiError';
+import { hasErrorCode } from '../api/apiError';
 import {
   createPurchase,
   getPurchase,
@@ -18,8 +16,6 @@ import { getWatchDurationMs, watchPurchase } from '../stores/watchedPurchaseStor
 import { getPollInterval } from '../utils/purchaseState';
 import { invalidateCourse, invalidateCourseLists, updateCachedCourse } from './useCourses';
 import { invalidateLibrary } from './useLibrary';
-
-type Payment = Omit<PurchaseRequest, 'idempotencyKey'>;
 
 const purchaseKeys = {
   history: ['purchases', 'history'],
@@ -76,26 +72,14 @@ export function applyPurchaseOutcome({ courseId, status }: Pick<Purchase, 'cours
 }
 
 export function useCreatePurchase() {
-  // A payment with no definite answer may have sent its prompt, so repeating it repeats its key.
-  const unansweredKeys = useRef(new Map<string, string>());
-
-  function sendPayment(payment: Payment): Promise<Purchase> {
-    const serializedPayment = JSON.stringify(payment);
-    const idempotencyKey = unansweredKeys.current.get(serializedPayment) ?? randomUUID();
-    unansweredKeys.current.set(serializedPayment, idempotencyKey);
-    return createPurchase({ ...payment, idempotencyKey });
-  }
-
   return useMutation({
-    mutationFn: sendPayment,
+    mutationFn: (request: PurchaseRequest) => createPurchase(request),
     onSuccess: (purchase) => {
-      unansweredKeys.current.clear();
       queryClient.setQueryData(purchaseKeys.getDetail(purchase.id), purchase);
       updateCachedCourse(purchase.courseId, { openPurchaseId: purchase.id });
       watchPurchase(purchase.id);
     },
     onError: (error, { courseId }) => {
-      if (!isTransientError(error)) unansweredKeys.current.clear();
       if (hasErrorCode(error, 'already_owned')) applyPurchaseOutcome({ courseId, status: 'succeeded' });
       // The course tells the current price, and the purchase that a lost response has left open.
       else void invalidateCourse(courseId);

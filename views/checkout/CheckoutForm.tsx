@@ -40,11 +40,11 @@ function useShownPurchase(openPurchaseId: string | undefined) {
 export function CheckoutForm({ course }: { course: CourseDetail }) {
   const { t } = useTranslation(['checkout', 'catalog']);
   const isOffline = useIsOffline();
-  const { form, preselectNetwork, submitPayment, isSubmitting } = useCheckoutForm(course);
+  const { form, preselectNetwork, submitPayment, resetPayment, isSubmitting } = useCheckoutForm(course);
   const { purchaseId, dismissPurchase } = useShownPurchase(course.openPurchaseId);
 
   function returnToForm() {
-    form.clearErrors();
+    resetPayment();
     dismissPurchase();
   }
 

@@ -1,4 +1,5 @@
 // The checkout form and every outcome of a payment.
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Purchase, PurchaseRequest } from '../../api/generated';
@@ -7,14 +8,14 @@ import { buildCourse, COURSE_ID } from '../../test/builders/catalog';
 import { buildPurchase } from '../../test/builders/purchase';
 import { buildUser } from '../../test/builders/user';
 import { failWith, fakeApi, NO_RESPONSE } from '../../test/fakes/api';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { CheckoutScreen } from './CheckoutScreen';
 import { PurchaseWatcher } from './PurchaseWatcher';
 
 const WAITING_TITLE = 'Approve the prompt on your phone';
+const NO_RESPONSE_MESSAGE = /If it appears on your phone, approve it/;
 const getPayments = () => fakeApi.getRequests<PurchaseRequest>('POST /purchases').map(({ body }) => body);
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const enterPhone = (phone: string) => userEvent.paste(screen.getByLabelText('Mobile Money number'), phone);
 
 beforeEach(() => {
@@ -190,7 +191,7 @@ test('a payment with no response is repeated with the same key', async () => {
   fakeApi.on('POST /purchases', () => (getPayments().length === 1 ? NO_RESPONSE : buildPurchase()));
   await renderCheckout();
   await pressButton(/^Pay UGX/);
-  await screen.findByText(/could not reach/);
+  await screen.findByText(NO_RESPONSE_MESSAGE);
 
   await pressButton(/^Pay UGX/);
 
@@ -207,4 +208,37 @@ test('a prompt whose response was lost is found through the course', async () =>
   await pressButton(/^Pay UGX/);
 
   expect(await screen.findByText(WAITING_TITLE)).toBeOnTheScreen();
+});
+
+test('a retry after a lost response and a failure is a new payment', async () => {
+  await renderCheckout();
+  fakeApi.on('POST /purchases', NO_RESPONSE);
+  fakeApi.on('GET /courses/:id', buildCourse({ openPurchaseId: 'purchase-1' }));
+  await pressButton(/^Pay UGX/);
+  await screen.findByText(WAITING_TITLE);
+  fakeApi.on('GET /courses/:id', buildCourse());
+  await settlePurchase({ status: 'failed' });
+  fakeApi.on('POST /purchases', buildPurchase({ id: 'purchase-2' }));
+
+  await pressButton('Retry');
+  await pressButton(/^Pay UGX/);
+
+  await screen.findByText(WAITING_TITLE);
+  expect(new Set(getPayments().map(({ idempotencyKey }) => idempotencyKey)).size).toBe(2);
+});
+
+test('a payment approved while the PIN prompt covered the app is shown on return', async () => {
+  await startPayment();
+  await act(() => focusManager.setFocused(false));
+  fakeApi.on('GET /purchases/:id', buildPurchase({ status: 'succeeded' }));
+
+  await act(() => focusManager.setFocused(true));
+
+  expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+});
+
+test('the checkout names the spoken language', async () => {
+  await renderCheckout();
+
+  expect(screen.getByText(/Taught in Luganda/)).toBeOnTheScreen();
 });

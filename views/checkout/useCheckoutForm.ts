@@ -1,8 +1,13 @@
 // The payer's number and network, and the request that sends their payment prompt.
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 
+import { hasErrorCode, isTransientError } from '../../api/apiError';
 import { setFormErrors } from '../../api/errorMessages';
 import { type CourseDetail, Network } from '../../api/generated';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -13,8 +18,11 @@ import { formatPhoneForInput, guessNetwork, parsePhone } from '../../utils/phone
 const checkoutSchema = z.object({ network: createChoiceSchema(Network), payerPhone: phoneSchema });
 
 export function useCheckoutForm(course: CourseDetail) {
+  const { t } = useTranslation('checkout');
   const user = useCurrentUser();
   const createPurchase = useCreatePurchase();
+  // A payment with no known outcome may have sent its prompt, so repeating it repeats its key.
+  const [idempotencyKeys] = useState(() => new Map<string, string>());
   const form = useForm({
     resolver: zodResolver(checkoutSchema),
     defaultValues: {
@@ -30,12 +38,36 @@ export function useCheckoutForm(course: CourseDetail) {
     if (network && !form.getFieldState('network').isTouched) form.setValue('network', network);
   }
 
-  const submitPayment = form.handleSubmit((payer) =>
-    createPurchase.mutate(
-      { ...payer, courseId: course.id, amountUgx: course.priceUgx },
-      { onError: (error) => setFormErrors(form, error) },
-    ),
-  );
+  function getIdempotencyKey(payment: object): string {
+    const serializedPayment = JSON.stringify(payment);
+    const idempotencyKey = idempotencyKeys.get(serializedPayment) ?? randomUUID();
+    idempotencyKeys.set(serializedPayment, idempotencyKey);
+    return idempotencyKey;
+  }
 
-  return { form, preselectNetwork, submitPayment, isSubmitting: createPurchase.isPending };
+  function handleError(error: Error) {
+    if (hasErrorCode(error, 'no_response', 'service_unavailable', 'internal')) {
+      form.setError('root', { message: t('unconfirmed') });
+      return;
+    }
+    if (!isTransientError(error)) idempotencyKeys.clear();
+    setFormErrors(form, error);
+  }
+
+  /** Call once the outcome is known. The next Pay then sends a new prompt. */
+  function resetPayment() {
+    idempotencyKeys.clear();
+    form.clearErrors();
+  }
+
+  const submitPayment = form.handleSubmit((payer) => {
+    const payment = { ...payer, courseId: course.id, amountUgx: course.priceUgx };
+    Keyboard.dismiss();
+    createPurchase.mutate(
+      { ...payment, idempotencyKey: getIdempotencyKey(payment) },
+      { onError: handleError },
+    );
+  });
+
+  return { form, preselectNetwork, submitPayment, resetPayment, isSubmitting: createPurchase.isPending };
 }
