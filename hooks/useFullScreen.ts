@@ -12,6 +12,16 @@ export function useFullScreen(controller: PlaybackController) {
 
   usePreventRemove(isFullScreen, () => setIsRequested(false));
 
+  // What follows a video, such as Next lesson or the reason for its removal, is outside full screen.
+  useEffect(
+    () =>
+      controller.store.subscribe(({ status, clipId }, previousState) => {
+        const hasEnded = status === 'ended' && previousState.status !== 'ended';
+        if (hasEnded || clipId === undefined) setIsRequested(false);
+      }),
+    [controller],
+  );
+
   useEffect(() => {
     if (!isFullScreen || controller.store.getState().orientation === 'portrait') return;
     void screenOrientation.lockLandscape();

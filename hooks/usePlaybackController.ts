@@ -1,21 +1,15 @@
 // Creates a video player for a screen. It pauses when the screen or the app is left, and stops when Wi-Fi is
 // lost, so that mobile data is spent only after a tap.
-import { useIsFocused } from '@react-navigation/native';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useMemo } from 'react';
 
 import { PlaybackController } from '../services/playbackController';
 import { useIsOnWifi } from '../stores/connectivityStore';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.5;
 // What is buffered and never watched still costs the user's bundle.
 const FORWARD_BUFFER_SEC = 15;
-
-export function useIsScreenVisible(): boolean {
-  const isAppActive = useIsAppActive();
-  return useIsFocused() && isAppActive;
-}
 
 export function usePlaybackController({ isLooping = false } = {}): PlaybackController {
   const player = useVideoPlayer(null, (newPlayer) => {

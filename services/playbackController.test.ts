@@ -1,5 +1,6 @@
 // Loading, URL renewal and the states of the playback controller.
 import { createVideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 import type { Playback } from '../api/generated';
 import { buildPlayback } from '../test/builders/catalog';
@@ -57,6 +58,22 @@ test('an error renews the URL and restores the position and the speed', async ()
 
   expect(fixture.videoLoads.listUrls()).toEqual(['first', 'renewed-1']);
   expect(fixture.player).toMatchObject({ playing: true, currentTime: 62, playbackRate: 1.5 });
+});
+
+test.each([
+  { platform: 'android', format: 'hls', expected: true },
+  { platform: 'ios', format: 'hls', expected: false },
+  { platform: 'ios', format: 'mp4', expected: true },
+] as const)('useCaching for $format on $platform is $expected', async ({ platform, format, expected }) => {
+  const { controller, player, fetchPlayback } = createController();
+  fetchPlayback.mockResolvedValue(buildPlayback('url', { format }));
+  const platformProperty = jest.replaceProperty(Platform, 'OS', platform);
+
+  controller.play();
+  await flushPromises();
+  platformProperty.restore();
+
+  expect(player).toMatchObject({ source: { useCaching: expected } });
 });
 
 test('a second error before playback resumes is final', async () => {
@@ -126,6 +143,20 @@ test('a URL that arrives after the clip has changed is not loaded', async () => 
   await flushPromises();
 
   expect(videoLoads.listUrls()).toEqual([]);
+});
+
+test('late events of the previous source do not move or pause the next clip', async () => {
+  const { controller, player, fetchPlayback } = await startPlayback();
+  controller.setClip({ id: 'next-clip', durationSec: 100, startPositionSec: 0, fetchPlayback });
+  controller.play();
+
+  emitStatus(player, 'readyToPlay');
+  emitPosition(player, 95);
+  player.emit('playingChange', { isPlaying: false });
+  await flushPromises();
+
+  expect(player.playing).toBe(true);
+  expect(controller.store.getState().positionSec).toBe(0);
 });
 
 test('a pause during loading keeps the loaded video paused', async () => {

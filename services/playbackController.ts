@@ -206,13 +206,15 @@ export class PlaybackController {
 
   // The system also pauses and resumes the player, for example around a phone call.
   private handlePlayingChange(isPlaying: boolean): void {
+    if (this.sourceState !== 'loaded') return;
     const { status } = this.store.getState();
     if (status === 'playing' && !isPlaying) this.store.setState({ status: 'paused' });
     if (status === 'paused' && isPlaying && this.isBuffered) this.store.setState({ status: 'playing' });
   }
 
   private handleTimeUpdate(positionSec: number): void {
-    if (this.store.getState().status !== 'playing') return;
+    // Events are asynchronous: until the source is loaded, they describe the previous one.
+    if (this.sourceState !== 'loaded' || this.store.getState().status !== 'playing') return;
     // Playback counts as resumed only away from the error, or a damaged segment would renew forever.
     if (this.renewalPositionSec !== undefined && Math.abs(positionSec - this.renewalPositionSec) >= 1) {
       this.renewalPositionSec = undefined;

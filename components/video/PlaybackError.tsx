@@ -13,7 +13,6 @@ export function PlaybackError({ controller }: { controller: PlaybackController }
 
   return (
     <VideoMessage
-      icon="alert-circle"
       message={requestError ? getErrorMessage(requestError) : t('playbackFailed')}
       action={{ label: t('common:actions.retry'), onPress: () => controller.play() }}
     />

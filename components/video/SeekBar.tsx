@@ -2,13 +2,16 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useColors } from '../../hooks/useColors';
 import type { PlaybackController } from '../../services/playbackController';
 import { formatClock } from '../../utils/duration';
 import { Text } from '../Text';
+
+export const SKIP_SEC = 10;
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SeekBarProps {
   controller: PlaybackController;
@@ -34,12 +37,23 @@ export function SeekBar({ controller, onDragChange }: SeekBarProps) {
   }
 
   return (
-    <>
+    // The native slider reports no sliding events for a screen reader's adjustments.
+    <View
+      accessible
+      role="slider"
+      aria-label={t('controls.position')}
+      aria-valuetext={`${formatClock(positionSec)} / ${formatClock(durationSec)}`}
+      accessibilityActions={ADJUSTMENT_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        controller.seekBy(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
+      }
+      className="flex-1 flex-row items-center"
+    >
       <Text variant="metadata" weight="semibold" color="onMedia" style={styles.clock}>
         {formatClock(drag?.targetSec ?? positionSec)}
       </Text>
       <Slider
-        accessibilityLabel={t('controls.position')}
+        importantForAccessibility="no-hide-descendants"
         // A value that changed during a drag would pull the thumb from under the finger.
         value={drag?.startSec ?? positionSec}
         maximumValue={Math.max(durationSec, 1)}
@@ -55,7 +69,7 @@ export function SeekBar({ controller, onDragChange }: SeekBarProps) {
       <Text variant="metadata" weight="semibold" color="onMedia" style={styles.clock}>
         {formatClock(durationSec)}
       </Text>
-    </>
+    </View>
   );
 }
 

@@ -9,10 +9,9 @@ import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { ControlButton } from './ControlButton';
-import { SeekBar } from './SeekBar';
+import { SeekBar, SKIP_SEC } from './SeekBar';
 
 const HIDE_DELAY_MS = 3500;
-const SKIP_SEC = 10;
 const SPEEDS = [1, 1.25, 1.5, 2, 0.75];
 
 function getMainAction(status: PlaybackStatus) {
@@ -56,6 +55,9 @@ export function VideoControls({ controller, isFullScreen, onToggleFullScreen }: 
         role="button"
         aria-label={t('controls.show')}
         onPress={() => setIsHidden(false)}
+        // The hide delay is too short for a screen reader, and a paused video keeps its controls.
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => controller.pause()}
         className="absolute inset-0"
       />
     );

@@ -6,7 +6,8 @@ import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
 interface VideoMessageProps {
-  icon: IconName;
+  /** With large text on a small phone, there is room for an icon or an action, not both. */
+  icon?: IconName;
   message: string;
   action?: ButtonProps;
 }
@@ -14,7 +15,7 @@ interface VideoMessageProps {
 export function VideoMessage({ icon, message, action }: VideoMessageProps) {
   return (
     <View role="alert" className="absolute inset-0 items-center justify-center gap-2 bg-black/80 px-6">
-      <Icon name={icon} size={28} color="onMedia" />
+      {icon && <Icon name={icon} size={28} color="onMedia" />}
       <Text color="onMedia" numberOfLines={4} className="text-center">
         {message}
       </Text>

@@ -2,10 +2,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RootScreenProps } from '../../app/routes';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { useCourse } from '../../hooks/useCourses';
-import type { RootScreenProps } from '../../app/routes';
 import { CourseActions } from './CourseActions';
 import { CourseCover, COVER_HEIGHT } from './CourseCover';
 import { CourseOutline } from './CourseOutline';

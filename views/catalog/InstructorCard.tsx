@@ -23,7 +23,7 @@ export function InstructorCard({ instructor }: { instructor: InstructorProfile }
   if (instructor.isDeleted)
     return <Notice tone="neutral" message={t('errors:codes.instructor_unavailable')} />;
 
-  const background = joinMetadata(
+  const experience = joinMetadata(
     instructor.enterprises.map((enterprise) => t(`common:categories.${enterprise}`)).join(', '),
     t('common:yearsFarming', { count: instructor.yearsFarming }),
     instructor.district,
@@ -52,7 +52,7 @@ export function InstructorCard({ instructor }: { instructor: InstructorProfile }
             </Text>
             <Icon name="checkmark-circle" size={16} color="primary" />
           </View>
-          <Text variant="metadata">{background}</Text>
+          <Text variant="metadata">{experience}</Text>
           <Text variant="metadata" color="primary">
             {answerTime}
           </Text>
@@ -64,7 +64,7 @@ export function InstructorCard({ instructor }: { instructor: InstructorProfile }
         title={instructor.name}
         onClose={() => setIsSheetVisible(false)}
       >
-        <Text variant="metadata">{background}</Text>
+        <Text variant="metadata">{experience}</Text>
         <Text>{instructor.bio}</Text>
         <Notice tone="success" icon="shield-checkmark" message={t('instructor.vetted')} />
         <Button label={t('instructor.seeCourses')} variant="tonal" icon="school" onPress={openCourses} />

@@ -1,12 +1,12 @@
 // The published courses of one instructor.
 import { useTranslation } from 'react-i18next';
 
+import type { RootScreenProps } from '../../app/routes';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFilteredCourses } from '../../hooks/useCourses';
-import type { RootScreenProps } from '../../app/routes';
 import { CourseList } from './CourseList';
 
 export function InstructorCoursesScreen({ navigation, route }: RootScreenProps<'InstructorCourses'>) {

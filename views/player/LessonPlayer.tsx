@@ -19,11 +19,11 @@ interface LessonPlayerProps {
   course: CourseDetail;
   lesson: Lesson;
   params: PlayerParams;
-  onSelectLesson: (lessonId: string) => void;
+  onOpenLesson: (request: Pick<PlayerParams, 'lessonId' | 'shouldPlay'>) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function LessonPlayer({ course, lesson, params, onSelectLesson, onRefresh }: LessonPlayerProps) {
+export function LessonPlayer({ course, lesson, params, onOpenLesson, onRefresh }: LessonPlayerProps) {
   const { t } = useTranslation(['catalog', 'errors']);
   const controller = useLessonPlayback(course, lesson, params);
   const { isFullScreen, toggleFullScreen } = useFullScreen(controller);
@@ -63,14 +63,15 @@ export function LessonPlayer({ course, lesson, params, onSelectLesson, onRefresh
             key={lesson.id}
             course={course}
             currentLessonId={lesson.id}
-            onSelectLesson={onSelectLesson}
+            onSelectLesson={(lessonId) => onOpenLesson({ lessonId, shouldPlay: true })}
             onRefresh={onRefresh}
             header={
               <LessonSummary
                 course={course}
                 lesson={lesson}
                 controller={controller}
-                onSelectLesson={onSelectLesson}
+                // Unlike a row, Next lesson shows no size, so on mobile data it leads to the play prompt.
+                onSelectLesson={(lessonId) => onOpenLesson({ lessonId })}
               />
             }
           />

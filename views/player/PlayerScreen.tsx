@@ -2,11 +2,11 @@
 import { useState } from 'react';
 
 import type { CourseDetail, Lesson } from '../../api/generated';
+import type { RootScreenProps } from '../../app/routes';
 import { useCourse } from '../../hooks/useCourses';
 import { getLessonProgress } from '../../stores/progressStore';
 import { findContinueLesson, listLessons } from '../../utils/lessonProgress';
 import { CoursePlaceholder, isCourseUnavailable } from '../catalog/CoursePlaceholder';
-import type { RootScreenProps } from '../../app/routes';
 import { LessonPlayer } from './LessonPlayer';
 
 function findContinueLessonId(lessons: Lesson[]): string | undefined {
@@ -38,9 +38,7 @@ export function PlayerScreen({ navigation, route: { params } }: RootScreenProps<
       course={course}
       lesson={lesson}
       params={params}
-      onSelectLesson={(lessonId) =>
-        navigation.setParams({ lessonId, positionSec: undefined, shouldPlay: true })
-      }
+      onOpenLesson={(request) => navigation.replaceParams({ courseId: course.id, ...request })}
       onRefresh={query.refetch}
     />
   );

@@ -2,13 +2,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { createClip } from '../../api/clips';
+import type { RootScreenProps } from '../../app/routes';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { VideoPlayer } from '../../components/video/VideoPlayer';
 import { useFullScreen } from '../../hooks/useFullScreen';
 import { usePlaybackController } from '../../hooks/usePlaybackController';
 import { useIsOnWifi } from '../../stores/connectivityStore';
-import type { RootScreenProps } from '../../app/routes';
 
 export function VideoPreviewScreen({ route }: RootScreenProps<'VideoPreview'>) {
   const { videoId, title, sizeBytes, posterUrl } = route.params;

@@ -3,12 +3,13 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { createClip } from '../../api/clips';
 import type { CourseDetail, Lesson } from '../../api/generated';
+import type { RootScreenProps } from '../../app/routes';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { usePlaybackController } from '../../hooks/usePlaybackController';
 import { useProgressRecorder } from '../../hooks/useProgressRecorder';
 import { useIsOffline, useIsOnWifi } from '../../stores/connectivityStore';
 import { getLessonProgress } from '../../stores/progressStore';
 import { canPlayLesson, getResumePosition } from '../../utils/lessonProgress';
-import type { RootScreenProps } from '../../app/routes';
 
 export type PlayerParams = RootScreenProps<'Player'>['route']['params'];
 
@@ -16,6 +17,7 @@ export function useLessonPlayback(course: CourseDetail, lesson: Lesson, params: 
   const controller = usePlaybackController();
   const isOnWifi = useIsOnWifi();
   const isOffline = useIsOffline();
+  const isVisible = useIsScreenVisible();
   const isPlayable = canPlayLesson(course, lesson);
   useProgressRecorder(controller, lesson.id, course.isOwned);
 
@@ -24,12 +26,13 @@ export function useLessonPlayback(course: CourseDetail, lesson: Lesson, params: 
       controller.setClip(undefined);
       return;
     }
-    const requestedPositionSec = params.lessonId === lesson.id ? params.positionSec : undefined;
+    // The route can name a lesson that a new revision has removed.
+    const request = params.lessonId === lesson.id ? params : undefined;
     if (controller.store.getState().clipId !== lesson.id) {
       controller.setClip(createClip('lesson', lesson, getResumePosition(getLessonProgress(lesson))));
     }
-    if (requestedPositionSec !== undefined) controller.seekTo(requestedPositionSec);
-    if (!isOffline && (isOnWifi || params.shouldPlay)) controller.play();
+    if (request?.positionSec !== undefined) controller.seekTo(request.positionSec);
+    if (isVisible && !isOffline && (isOnWifi || request?.shouldPlay)) controller.play();
   });
 
   // `params` is a new object after each navigation, also to the lesson that is already open.

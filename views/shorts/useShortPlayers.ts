@@ -4,7 +4,8 @@ import { useEffect, useRef } from 'react';
 
 import { createClip } from '../../api/clips';
 import type { Short } from '../../api/generated';
-import { useIsScreenVisible, usePlaybackController } from '../../hooks/usePlaybackController';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { usePlaybackController } from '../../hooks/usePlaybackController';
 import { useRecordShortView } from '../../hooks/useShorts';
 import type { PlaybackController } from '../../services/playbackController';
 import { useIsOnWifi } from '../../stores/connectivityStore';
