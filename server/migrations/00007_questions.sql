@@ -34,6 +34,7 @@ CREATE TABLE threads (
     FOREIGN KEY (learner_id, course_id) REFERENCES entitlements
 );
 CREATE INDEX threads_learner_idx ON threads (learner_id, last_message_at, id);
+CREATE INDEX threads_unread_idx ON threads (learner_id) WHERE learner_read_sequence < last_sequence;
 CREATE INDEX threads_inbox_idx ON threads (instructor_id, inbox_group, inbox_order, id);
 CREATE INDEX threads_answers_idx ON threads (instructor_id, answered_at) INCLUDE (asked_at);
 CREATE INDEX threads_waiting_idx ON threads (due_at, id) WHERE status = 'waiting';

@@ -122,14 +122,22 @@ func filterOverdue(query *gorm.DB) *gorm.DB {
 	return query.Where("t.status = 'waiting' AND t.due_at <= ?", query.NowFunc())
 }
 
+// Each LIMIT makes its subquery a lookup by key. As plain joins, these six tables take PostgreSQL
+// longer to order than to read, and it orders them again for each request that has a cursor or a deadline.
+const viewJoins = `
+	CROSS JOIN LATERAL (
+		SELECT r.id, r.title FROM courses c JOIN course_revisions r ON r.id = c.live_revision_id WHERE c.id = t.course_id LIMIT 1
+	) r
+	CROSS JOIN LATERAL (SELECT name FROM users WHERE id = t.learner_id LIMIT 1) learner
+	CROSS JOIN LATERAL (SELECT name, phone FROM users WHERE id = t.instructor_id LIMIT 1) instructor
+	LEFT JOIN LATERAL (
+		SELECT title, position FROM revision_lessons WHERE revision_id = r.id AND lesson_id = t.lesson_id LIMIT 1
+	) rl ON true`
+
 func selectViews(db *gorm.DB) *gorm.DB {
 	return db.Table("threads t").
 		Select(`t.*, r.title AS course_title, learner.name AS learner_name,
 			instructor.name AS instructor_name, instructor.phone AS instructor_phone,
 			rl.title AS lesson_title, rl.position + 1 AS lesson_number`).
-		Joins("JOIN courses c ON c.id = t.course_id").
-		Joins("JOIN course_revisions r ON r.id = c.live_revision_id").
-		Joins("JOIN users learner ON learner.id = t.learner_id").
-		Joins("JOIN users instructor ON instructor.id = t.instructor_id").
-		Joins("LEFT JOIN revision_lessons rl ON rl.revision_id = r.id AND rl.lesson_id = t.lesson_id")
+		Joins(viewJoins)
 }
