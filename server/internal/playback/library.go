@@ -40,15 +40,17 @@ const libraryJoins = `
 	JOIN users u ON u.id = c.instructor_id
 	CROSS JOIN LATERAL (
 		SELECT count(*) FILTER (WHERE p.completed) OVER () AS completed_lesson_count,
-			CASE WHEN p.completed IS NOT TRUE AND b.video_id IS NULL THEN l.lesson_id END AS next_lesson_id,
+			CASE WHEN lesson.is_candidate THEN l.lesson_id END AS next_lesson_id,
 			l.title AS next_lesson_title
 		FROM revision_lessons l
 		LEFT JOIN LATERAL (
 			SELECT completed, watched_at FROM lesson_progress WHERE user_id = e.user_id AND lesson_id = l.lesson_id LIMIT 1
 		) p ON true
-		LEFT JOIN video_blocks b ON b.video_id = l.video_id
+		CROSS JOIN LATERAL (
+			SELECT p.completed IS NOT TRUE AND NOT EXISTS (SELECT FROM video_blocks WHERE video_id = l.video_id) AS is_candidate
+		) lesson
 		WHERE l.revision_id = r.id
-		ORDER BY p.completed IS TRUE OR b.video_id IS NOT NULL, p.watched_at DESC NULLS LAST, l.position
+		ORDER BY lesson.is_candidate DESC, p.watched_at DESC NULLS LAST, l.position
 		LIMIT 1
 	) progress`
 
