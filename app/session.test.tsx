@@ -62,6 +62,15 @@ test("signing out removes the token and the account's stores, cache and files", 
   expect(services.files.keptFiles.size).toBe(0);
 });
 
+test("signing out removes the account's notifications from the tray", async () => {
+  const { services } = await openProfileWithDraft();
+  services.notifications.presentedCount = 2;
+
+  await pressButtons('Sign out', 'Yes, sign out');
+
+  await waitFor(() => expect(services.notifications.presentedCount).toBe(0));
+});
+
 test('signing out revokes the session', async () => {
   await openProfileWithDraft();
 

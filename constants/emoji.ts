@@ -13,7 +13,6 @@ import money from '../assets/emoji/money.png';
 import other from '../assets/emoji/other.png';
 import phone from '../assets/emoji/phone.png';
 import piggery from '../assets/emoji/piggery.png';
-import plant from '../assets/emoji/plant.png';
 import poultry from '../assets/emoji/poultry.png';
 import rain from '../assets/emoji/rain.png';
 import receipt from '../assets/emoji/receipt.png';
@@ -29,7 +28,6 @@ export const EMOJI_IMAGES = {
   dairy,
   other,
   seedling,
-  plant,
   basket,
   search,
   chat,

@@ -16,7 +16,6 @@ const EMOJI_SOURCES = {
   dairy: 'cow-face',
   other: 'honeybee',
   seedling: 'seedling',
-  plant: 'potted-plant',
   basket: 'basket',
   search: 'magnifying-glass-tilted-left',
   chat: 'speech-balloon',
