@@ -21,7 +21,7 @@ type MediaServices struct {
 }
 
 func (s *Server) registerMediaRoutes(router gin.IRouter) {
-	router.Match([]string{http.MethodGet, http.MethodHead}, media.RoutePrefix+"*key", s.serveMediaResource)
+	router.Match(readMethods, media.RoutePrefix+"*key", s.serveMediaResource)
 }
 
 func (s *Server) serveMediaResource(c *gin.Context) {

@@ -53,7 +53,8 @@ func (s *Service) queryAfterCallback(ctx context.Context, purchase Purchase) err
 	}
 
 	claim := db.Model(&Purchase{}).
-		Where("id = ? AND (callback_checked_at IS NULL OR callback_checked_at <= ?)", purchase.ID, now.Add(-callbackQueryInterval)).
+		Where("id = ? AND (callback_checked_at IS NULL OR callback_checked_at <= ?)",
+			purchase.ID, now.Add(-callbackQueryInterval)).
 		Update("callback_checked_at", now)
 	if claim.Error != nil || claim.RowsAffected == 0 {
 		return claim.Error

@@ -64,7 +64,9 @@ func TestEnquiryDecidesOnTheTransactionStatus(t *testing.T) {
 		status, code string
 		expected     payment.Result
 	}{
-		{"TS", "DP00800001006", payment.Result{Status: payment.StatusSucceeded, ProviderRef: "MP" + f.order.Reference.String()[:8]}},
+		{"TS", "DP00800001006", payment.Result{
+			Status: payment.StatusSucceeded, ProviderRef: "MP" + f.order.Reference.String()[:8],
+		}},
 		{"TF", "DP00800001002", payment.NewFailedResult(payment.FailureWrongPIN)},
 		{"TF", "DP00800001007", payment.NewFailedResult(payment.FailureInsufficientFunds)},
 		{"TF", "DP00800001999", payment.NewFailedResult(payment.FailureUnknown)},
