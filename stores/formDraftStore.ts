@@ -5,6 +5,8 @@ import { createAccountStore } from './accountStore';
 export interface FormDrafts {
   application: ApplicationFormValues;
   newCourse: CourseFormValues;
+  /** The details of the course whose ID follows the colon. */
+  [name: `course:${string}`]: CourseFormValues;
 }
 
 export const useFormDraftStore = createAccountStore<Partial<FormDrafts>>('formDrafts', {});

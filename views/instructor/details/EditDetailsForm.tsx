@@ -9,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 import type { AuthoredCourse } from '../../../api/generated';
 import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
 import { useCourseDraft } from '../../../hooks/useCourseDraft';
+import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useFormPhotos } from '../../../hooks/useFormPhotos';
+import { setFormDraft, useFormDraftStore } from '../../../stores/formDraftStore';
 import { type CourseInput, courseSchema } from '../../../utils/instructorSchemas';
 import { formatCount } from '../../../utils/numbers';
 import { CourseFormLayout } from './CourseFormLayout';
@@ -28,6 +30,16 @@ export function EditDetailsForm({ course }: { course: AuthoredCourse }) {
       photos: photoId ? [{ id: photoId, url: course.revision.thumbnail?.largeUrl }] : [],
     },
   });
+
+  // Leaving the form saves or discards its values, so a draft remains only when the app was killed.
+  const draftName = `course:${course.id}` as const;
+  const { reset } = form;
+  useFormDraft(draftName, form.subscribe);
+  useEffect(() => {
+    const draft = useFormDraftStore.getState()[draftName];
+    if (draft) reset(draft, { keepDefaultValues: true });
+    return () => setFormDraft(draftName, undefined);
+  }, [draftName, reset]);
 
   const update = useMutation({
     mutationFn: async ({ photos, ...fields }: CourseInput) => {
