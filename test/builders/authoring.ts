@@ -1,4 +1,4 @@
-// An instructor, and what they have made.
+// What an instructor has made. It imports no app code, so Playwright can load it too.
 import type {
   Application,
   AuthoredCourse,
@@ -9,9 +9,6 @@ import type {
   RevisionLesson,
   RevisionModule,
 } from '../../api/generated';
-import { buildUser } from './user';
-
-export const INSTRUCTOR = buildUser({ role: 'instructor', applicationStatus: 'approved' });
 
 export function buildApplication(overrides: Partial<Application> = {}): Application {
   return {

@@ -3,7 +3,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { CourseRequest } from '../../api/generated';
 import { useFormDraftStore } from '../../stores/formDraftStore';
-import { buildAuthoredCourse, INSTRUCTOR } from '../../test/builders/authoring';
+import { buildAuthoredCourse } from '../../test/builders/authoring';
+import { INSTRUCTOR } from '../../test/builders/instructor';
 import { fakeApi, NO_RESPONSE } from '../../test/fakes/api';
 import { FakeAuthoringServer } from '../../test/fakes/authoringServer';
 import { pressButton } from '../../test/pressButton';
@@ -115,4 +116,30 @@ test('leaving with unsaved details asks first', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('unsaved details are still there after the app was killed', async () => {
+  await renderExistingCourse();
+  await userEvent.paste(screen.getByLabelText('Description'), 'Mix feed from maize bran.');
+  // A killed app runs no unmount effects.
+  const stateWhenKilled = useFormDraftStore.getState();
+  await screen.unmount();
+  useFormDraftStore.setState(stateWhenKilled);
+
+  await renderExistingCourse();
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Mix feed from maize bran.');
+});
+
+test('discarded details are gone when the form opens again', async () => {
+  await renderExistingCourse();
+  await userEvent.paste(screen.getByLabelText('Description'), 'Mix feed from maize bran.');
+  await pressButton('Back');
+  await pressButton('Leave');
+  await screen.findByText(PREVIOUS_SCREEN_TEXT);
+  await screen.unmount();
+
+  await renderExistingCourse();
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Mix your own feed.');
 });

@@ -2,12 +2,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { RevisionLesson } from '../../api/generated';
-import {
-  buildAuthoredCourse,
-  buildRevisionLesson,
-  buildRevisionModule,
-  INSTRUCTOR,
-} from '../../test/builders/authoring';
+import { buildAuthoredCourse, buildRevisionLesson, buildRevisionModule } from '../../test/builders/authoring';
+import { INSTRUCTOR } from '../../test/builders/instructor';
 import { failWith, fakeApi } from '../../test/fakes/api';
 import { FakeAuthoringServer } from '../../test/fakes/authoringServer';
 import { pressButton } from '../../test/pressButton';
@@ -128,6 +124,14 @@ describe('outline', () => {
 
     expect(await screen.findByText('Lesson 0.0')).toBeOnTheScreen();
     expect(screen.queryByText('Lesson 49.5')).not.toBeOnTheScreen();
+  });
+
+  test('a course with 50 modules takes no more', async () => {
+    await renderCourse({
+      modules: Array.from({ length: 50 }, (_, index) => buildRevisionModule(`${index}`, [])),
+    });
+
+    expect(screen.getByRole('button', { name: 'A course can have 50 modules' })).toBeDisabled();
   });
 
   test('Play opens the video of a ready lesson', async () => {

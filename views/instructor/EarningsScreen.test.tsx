@@ -2,7 +2,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Earnings } from '../../api/generated';
-import { buildApplication, buildEarnings, buildPayout, INSTRUCTOR } from '../../test/builders/authoring';
+import { buildApplication, buildEarnings, buildPayout } from '../../test/builders/authoring';
+import { INSTRUCTOR } from '../../test/builders/instructor';
 import { fakeApi } from '../../test/fakes/api';
 import { renderScreen } from '../../test/renderScreen';
 import { EarningsScreen } from './EarningsScreen';

@@ -1,7 +1,8 @@
 // Changing the payout number with an SMS code.
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildApplication, INSTRUCTOR } from '../../test/builders/authoring';
+import { buildApplication } from '../../test/builders/authoring';
+import { INSTRUCTOR } from '../../test/builders/instructor';
 import { failWith, fakeApi } from '../../test/fakes/api';
 import { pressButton } from '../../test/pressButton';
 import { PREVIOUS_SCREEN_TEXT, renderScreen } from '../../test/renderScreen';
@@ -48,6 +49,19 @@ test('a wrong code shows the remaining tries', async () => {
   await confirmCode();
 
   expect(await screen.findByText('That code is not right. 4 tries left.')).toBeOnTheScreen();
+});
+
+test('a failure to resend the code replaces the message about a wrong code', async () => {
+  fakeApi.on(CODE_ROUTE, { resendAfterSec: 0 });
+  fakeApi.on(CHANGE_ROUTE, failWith(422, 'wrong_code', { remainingAttempts: 4 }));
+  await requestCode();
+  await confirmCode();
+  await screen.findByText(/code is not right/);
+  fakeApi.on(CODE_ROUTE, failWith(500, 'internal'));
+
+  await pressButton('Send a new code');
+
+  expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
 });
 
 test('a second request within a minute asks for the first code', async () => {

@@ -1,12 +1,8 @@
 // The Teach tab, for an instructor and for an applicant.
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  buildApplication,
-  buildAuthoredCourseSummary,
-  buildEarnings,
-  INSTRUCTOR,
-} from '../../test/builders/authoring';
+import { buildApplication, buildAuthoredCourseSummary, buildEarnings } from '../../test/builders/authoring';
+import { INSTRUCTOR } from '../../test/builders/instructor';
 import { buildUser } from '../../test/builders/user';
 import { failWith, fakeApi } from '../../test/fakes/api';
 import { pressButton } from '../../test/pressButton';

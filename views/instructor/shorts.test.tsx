@@ -2,7 +2,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { ShortRequest } from '../../api/generated';
-import { buildAuthoredCourse, buildAuthoredShort, INSTRUCTOR } from '../../test/builders/authoring';
+import { buildAuthoredCourse, buildAuthoredShort } from '../../test/builders/authoring';
+import { INSTRUCTOR } from '../../test/builders/instructor';
 import { fakeApi } from '../../test/fakes/api';
 import { FakeAuthoringServer } from '../../test/fakes/authoringServer';
 import { pressButton } from '../../test/pressButton';

@@ -3,10 +3,10 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Network } from '../../../api/generated';
+import { ChipField } from '../../../components/ChipField';
 import { PhoneField } from '../../../components/PhoneField';
 import type { PayoutAccountFormValues } from '../../../utils/instructorSchemas';
 import { guessNetwork, parsePhone } from '../../../utils/phone';
-import { ChipField } from './ChipField';
 
 export function PayoutAccountFields() {
   const { t } = useTranslation(['instructor', 'common']);

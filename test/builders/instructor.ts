@@ -1,0 +1,4 @@
+// An approved instructor.
+import { buildUser } from './user';
+
+export const INSTRUCTOR = buildUser({ role: 'instructor', applicationStatus: 'approved' });
