@@ -15,5 +15,7 @@ export function setFormDraft<Name extends keyof FormDrafts>(
   name: Name,
   values: FormDrafts[Name] | undefined,
 ): void {
-  useFormDraftStore.setState({ [name]: values });
+  const changes: Partial<FormDrafts> = {};
+  changes[name] = values;
+  useFormDraftStore.setState(changes);
 }
