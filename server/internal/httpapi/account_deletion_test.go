@@ -116,7 +116,7 @@ func TestDeletionLeavesNoPersonalDataInAnyTableOrTheMediaStore(t *testing.T) {
 	assert.Empty(t, listStoredFiles(server))
 	// What still names the empty user row is the accounting and review record, and what buyers keep.
 	assert.Subset(t, []string{
-		"users", "purchases", "entitlements", "earnings", "course_sales", "transfers", "closed_accounts",
+		"users", "purchases", "entitlements", "earnings", "course_sales", "weekly_earnings", "transfers", "closed_accounts",
 		"courses", "videos", "threads", "review_decisions",
 	}, listTablesContaining(server, user.ID.String()))
 	server.RequireConsistentLedger()
