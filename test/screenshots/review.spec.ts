@@ -25,7 +25,7 @@ declareScreen('review-update', {
   user: 'reviewer',
   open: async (page) => {
     await openQueue(page, /^Courses \d/);
-    await getButton(page, 'Beekeeping with local hives').last().click();
+    await getButton(page, 'Beekeeping and honey').click();
   },
 });
 

@@ -2,10 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { NotificationTarget } from '../../api/generated';
+import { buildMessage, buildThread } from '../../test/builders/thread';
 import { buildUser } from '../../test/builders/user';
 import { fakeApi } from '../../test/fakes/api';
 import { FAKE_PUSH_TOKEN } from '../../test/fakes/notifications';
 import { createFakeServices } from '../../test/fakes/services';
+import { serveThreads } from '../../test/fakes/threads';
+import { renderApp } from '../../test/renderApp';
 import { renderScreen } from '../../test/renderScreen';
 import { NotificationRouter } from './NotificationRouter';
 
@@ -35,6 +38,20 @@ test.each<[NotificationTarget, string, object | undefined]>([
   await act(() => services.notifications.tapNotification({ target, id: 'id-1' }));
 
   expect(navigations).toEqual([{ name, params }]);
+});
+
+test('a tap for the screen that is already open does not open it again', async () => {
+  serveThreads([buildThread()], [buildMessage()]);
+  const { services } = await renderApp({ user: buildUser() });
+  await screen.findByText('My Library');
+  const tapNotification = () =>
+    act(() => services.notifications.tapNotification({ target: 'thread', id: 'thread-1' }));
+  await tapNotification();
+  await screen.findByText('Is the brooder too cold?');
+
+  await tapNotification();
+
+  expect(screen.getAllByLabelText('Write a message', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('starting the app registers a permitted phone without a prompt', async () => {

@@ -21,7 +21,7 @@ interface QueueRowProps {
 export function QueueRow({ title, subtitle, submittedAt, leading, onPress, children }: QueueRowProps) {
   const { formatRoughDuration } = useFormatters();
   const waitSec = Math.max(0, (useNow() - Date.parse(submittedAt)) / 1000);
-  const numberOfLines = onPress ? 2 : undefined;
+  const numberOfLines = onPress ? 3 : undefined;
   const content = (
     <>
       {leading}

@@ -37,7 +37,7 @@ function ShortPoster({ item }: { item: PendingShort }) {
       onPress={openPreview}
       className="active:opacity-70"
     >
-      <RemoteImage url={item.video.poster?.largeUrl} className="h-60 rounded-chip" />
+      <RemoteImage url={item.video.poster?.largeUrl} contentFit="contain" className="h-72 rounded-chip" />
       <View className="absolute inset-0 items-center justify-center">
         <View className="flex-row items-center gap-2 rounded-full bg-black/70 px-5 py-3">
           <Icon name="play" color="onMedia" />

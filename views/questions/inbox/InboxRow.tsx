@@ -30,8 +30,8 @@ export function InboxRow({ thread, hasCourseTitle = false }: { thread: Thread; h
     >
       <Avatar name={thread.learner.name} size={40} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+          <Text variant="label" numberOfLines={1} className="shrink">
             {thread.learner.name}
           </Text>
           <InboxBadge thread={thread} />
