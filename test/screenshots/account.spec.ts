@@ -5,6 +5,7 @@ import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { type DevServer, generatePhone } from '../e2e/harness/devServer';
 import { getButton } from '../e2e/steps/learner';
 import { declareScreen } from './harness/declareScreen';
+import { rewriteResponses } from './harness/responses';
 
 const OVERLONG_NAME = 'Nakato '.padEnd(MAX_NAME_LENGTH + 1, 'Ssekabira');
 
@@ -114,7 +115,8 @@ declareScreen('update-required', {
 declareScreen('crash', {
   user: 'learner',
   open: async (page) => {
-    await page.route('**/v1/courses/*', (route) => route.fulfill({ json: {} }));
+    // React throws when it renders an object as text.
+    await rewriteResponses(page, ['/courses/*'], (course: object) => ({ ...course, title: {} }));
     await getButton(page, 'Your first 500 layers').first().click();
     await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
   },

@@ -25,7 +25,7 @@ import { LanguageChips } from './LanguageChips';
 const signInSchema = z.object({ phone: phoneSchema });
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation(['auth', 'errors']);
   const isOffline = useIsOffline();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const previousPhone = useUserStore((state) => state.user?.phone ?? '');
@@ -72,14 +72,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         <Text color="onSurfaceVariant">{t('signIn.subtitle')}</Text>
       </View>
       {hasExpired && <Notice message={t('signIn.sessionExpired')} />}
-      {isOffline && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline"
-          title={t('common:states.offline')}
-          message={t('common:states.offlineMessage')}
-        />
-      )}
+      {isOffline && <Notice tone="warning" icon="cloud-offline" message={t('errors:offline')} />}
       <PhoneField
         control={form.control}
         name="phone"
