@@ -9,6 +9,9 @@ import { useSaveState } from '../../../hooks/useCourseDraft';
 import { listSubmitBlockers } from '../../../utils/submitBlockers';
 import { useEditor } from './editorContext';
 
+// The footer is pinned, so further blockers appear once these are resolved.
+const MAX_MESSAGE_COUNT = 2;
+
 export function SubmitFooter() {
   const { t } = useTranslation('instructor');
   const { course, content } = useEditor();
@@ -21,8 +24,8 @@ export function SubmitFooter() {
   return (
     <>
       <ErrorNotice error={submission.error} />
-      <Text variant="metadata" aria-live="polite" numberOfLines={3} className="text-center">
-        {messages.join(' ')}
+      <Text variant="metadata" aria-live="polite" numberOfLines={4} className="text-center">
+        {messages.slice(0, MAX_MESSAGE_COUNT).join('\n')}
       </Text>
       <Button
         label={t('submit.action')}
