@@ -3,10 +3,8 @@
 package httpapi
 
 import (
-	"bytes"
 	"net/http"
 	"strings"
-	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -31,7 +29,7 @@ func (s *Server) serveMediaResource(c *gin.Context) {
 		writeError(c, err)
 		return
 	}
-	c.Header("Content-Type", resource.ContentType)
 	c.Header("Cache-Control", resource.CacheControl)
-	http.ServeContent(c.Writer, c.Request, "", time.Time{}, bytes.NewReader(resource.Content))
+	// Range is ignored: a player may ask for "bytes=0-", and a partial response is not gzipped.
+	c.Data(http.StatusOK, resource.ContentType, resource.Content)
 }

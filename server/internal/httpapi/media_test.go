@@ -48,6 +48,15 @@ func TestPlaylistIsGzipped(t *testing.T) {
 	require.Equal(t, "gzip", actual.Header.Get("Content-Encoding"))
 }
 
+func TestPlaylistIsGzippedForARangeRequest(t *testing.T) {
+	server, author := startServerWithAuthor(t)
+	header := http.Header{"Accept-Encoding": {"gzip"}, "Range": {"bytes=0-"}}
+
+	actual := mediatest.FetchURL(t, uploadAndSignVideo(server, author, "lesson").URL, header)
+
+	require.Equal(t, "gzip", actual.Header.Get("Content-Encoding"))
+}
+
 func TestPlaylistAndSegmentURLsAreRefusedAfterOneHour(t *testing.T) {
 	server, author := startServerWithAuthor(t)
 	playlistURL := uploadAndSignVideo(server, author, "lesson").URL
