@@ -39,11 +39,12 @@ export function usePurchase(purchaseId: string | undefined) {
   });
 }
 
-/** Shows the history's copy of the purchase until its own has loaded, which also serves offline. */
+/** Starts from the history's copy of the purchase, which stays when the request fails or the phone is offline. */
 export function useReceipt(purchaseId: string) {
   return useQuery({
     ...createDetailOptions(purchaseId),
-    placeholderData: () =>
+    initialDataUpdatedAt: 0,
+    initialData: () =>
       flattenPages(queryClient.getQueryData<InfiniteData<PurchasePage>>(purchaseKeys.history)).find(
         ({ id }) => id === purchaseId,
       ),

@@ -33,7 +33,7 @@ export function AskQuestionButton({ course, getLessonReference }: AskQuestionBut
       size="compact"
       icon="chatbubble-ellipses"
       onPress={askQuestion}
-      className="flex-1"
+      className="shrink grow"
     />
   );
 }

@@ -22,7 +22,7 @@ export function CourseActions({ course }: { course: CourseDetail }) {
         label={t(course.isOwned ? 'common:actions.continue' : 'detail.playLessons')}
         isDisabled={isOffline}
         onPress={() => navigation.navigate('Player', { courseId: course.id })}
-        className="flex-1"
+        className="shrink grow basis-32"
       />
     </View>
   );

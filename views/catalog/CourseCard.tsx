@@ -22,7 +22,7 @@ export const CourseCard = memo(function CourseCard({ course, isFeatured = false 
   const { t } = useTranslation(['catalog', 'common']);
   const navigation = useNavigation();
   const { smallUrl, largeUrl } = course.thumbnail;
-  const facts = joinMetadata(
+  const lessonSummary = joinMetadata(
     t('common:lessonCount', { count: course.lessonCount }),
     t(`common:languages.${course.spokenLanguage}`),
   );
@@ -40,18 +40,12 @@ export const CourseCard = memo(function CourseCard({ course, isFeatured = false 
         <Text variant={isFeatured ? 'section' : 'label'} weight="bold" numberOfLines={3}>
           {course.title}
         </Text>
-        {isFeatured ? (
-          <Text variant="metadata" numberOfLines={2}>
-            {joinMetadata(course.instructorName, facts)}
+        <View>
+          <Text variant="metadata" numberOfLines={1}>
+            {course.instructorName}
           </Text>
-        ) : (
-          <View>
-            <Text variant="metadata" numberOfLines={1}>
-              {course.instructorName}
-            </Text>
-            <Text variant="metadata">{facts}</Text>
-          </View>
-        )}
+          <Text variant="metadata">{lessonSummary}</Text>
+        </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <RatingSummary rating={course.rating} />
           {course.isOwned ? (

@@ -21,7 +21,7 @@ test('a card shows the instructor, lessons, language, rating and price', async (
   await renderScreen(CoursesScreen);
 
   expect(await screen.findByRole('button', { name: new RegExp(COURSE_TITLE) })).toHaveTextContent(
-    /Sarah Namuli · 12 lessons · Luganda.*4\.8\(126\)UGX 20,000/,
+    /Sarah Namuli.*12 lessons · Luganda.*4\.8\(126\)UGX 20,000/,
   );
 });
 

@@ -47,7 +47,7 @@ export function InstructorCard({ instructor }: { instructor: InstructorProfile }
         <Avatar name={instructor.name} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1">
-            <Text variant="label" weight="bold" className="shrink">
+            <Text variant="label" weight="bold" numberOfLines={2} className="shrink">
               {instructor.name}
             </Text>
             <Icon name="checkmark-circle" size={16} color="primary" />

@@ -1,9 +1,10 @@
 // The purchase history and its receipts.
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '../../api/queryClient';
 import { COURSE_TITLE } from '../../test/builders/catalog';
 import { buildPurchase } from '../../test/builders/purchase';
-import { fakeApi } from '../../test/fakes/api';
+import { failWith, fakeApi } from '../../test/fakes/api';
 import { renderScreen } from '../../test/renderScreen';
 import { PurchaseHistoryScreen } from './PurchaseHistoryScreen';
 import { ReceiptScreen } from './ReceiptScreen';
@@ -44,5 +45,15 @@ test('a receipt shows the amount, the date and the reference', async () => {
 
   expect(await screen.findByText('UGX 20,000')).toBeOnTheScreen();
   expect(screen.getByText(/^6 Jan 2027/)).toBeOnTheScreen();
+  expect(screen.getByText('ENS-7K2M9Q')).toBeOnTheScreen();
+});
+
+test("a receipt that fails to load shows the history's copy", async () => {
+  queryClient.setQueryData(['purchases', 'history'], { pages: [{ items: [buildPurchase()] }] });
+  fakeApi.on('GET /purchases/:id', failWith(500, 'internal'));
+
+  await renderScreen(ReceiptScreen, { params: { purchaseId: 'purchase-1' } });
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   expect(screen.getByText('ENS-7K2M9Q')).toBeOnTheScreen();
 });

@@ -66,7 +66,7 @@ export function LessonSummary({ course, lesson, controller, onSelectLesson }: Le
               trailingIcon={isNextUnlocked ? 'arrow-forward' : 'lock-closed'}
               isDisabled={!isNextUnlocked || isOffline}
               onPress={() => onSelectLesson(nextLesson.id)}
-              className="flex-1"
+              className="shrink grow"
             />
           )}
         </View>

@@ -43,7 +43,7 @@ export function ShortCaption({ short }: { short: Short }) {
           <Text variant="label" color="onMedia" numberOfLines={1} className="shrink">
             {instructorName}
           </Text>
-          <Text variant="metadata" color="onMedia">
+          <Text variant="metadata" color="onMedia" className="shrink-0">
             {t('views', { count: short.viewCount, formattedCount: formatCount(short.viewCount) })}
           </Text>
         </View>

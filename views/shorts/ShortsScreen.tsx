@@ -7,10 +7,10 @@ import { flattenPages } from '../../api/pagination';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PagedList } from '../../components/PagedList';
-import { Skeleton } from '../../components/Skeleton';
 import { useShorts } from '../../hooks/useShorts';
 import { useOpenCatalog } from '../catalog/useOpenCatalog';
 import { ShortPage } from './ShortPage';
+import { ShortSkeleton } from './ShortSkeleton';
 import { useShortPlayers } from './useShortPlayers';
 
 const PREFETCH_PAGE_COUNT = 3;
@@ -59,7 +59,7 @@ export function ShortsScreen() {
           contentContainerStyle={undefined}
           ItemSeparatorComponent={undefined}
           hasOfflineBanner={false}
-          skeleton={<Skeleton className="flex-1" />}
+          skeleton={<ShortSkeleton />}
           emptyState={
             <EmptyState
               illustration="video"
