@@ -84,9 +84,6 @@ export function declareScreen<Body>(name: string, screen: ScreenDeclaration<Body
     async function captureContentStates() {
       const page = await openScreen();
       await captureLoaded(page, 'content');
-      await page.emulateMedia({ colorScheme: 'dark' });
-      await capture(page, 'dark');
-      await page.emulateMedia({ colorScheme: 'light' });
       // The account stays in English, for the pages that open later.
       await page.route('**/v1/me', (route) => route.abort());
       await page.evaluate(() => window.chooseLanguage('lg'));
@@ -97,6 +94,9 @@ export function declareScreen<Body>(name: string, screen: ScreenDeclaration<Body
       await page.evaluate(() => window.chooseLanguage('en'));
       if (await expandViewport(page)) await capture(page, 'content-expanded');
       await page.setViewportSize(VIEWPORT);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await capture(page, 'dark');
+      await page.emulateMedia({ colorScheme: 'light' });
       await setConnectionType(page, 'none');
       await capture(page, 'offline');
       await closeScreen(page);
