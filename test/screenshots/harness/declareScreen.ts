@@ -77,7 +77,7 @@ export function declareScreen<Body>(name: string, screen: ScreenDeclaration<Body
     }
 
     async function captureLoaded(page: Page, state: string) {
-      await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
       await capture(page, state);
     }
 
