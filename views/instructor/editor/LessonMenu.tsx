@@ -57,7 +57,7 @@ export function LessonMenu({ lesson, readyVideo, isUploading, sheet, onSheetChan
             icon: 'videocam-outline',
             onPress: () => onSheetChange('video'),
           },
-      { label: t('lesson.rename'), icon: 'pencil-outline', onPress: () => onSheetChange('rename') },
+      { label: t('lesson.rename'), icon: 'create-outline', onPress: () => onSheetChange('rename') },
       buildMoveAction(-1, t('editor.moveUp'), 'arrow-up'),
       buildMoveAction(1, t('editor.moveDown'), 'arrow-down'),
       {

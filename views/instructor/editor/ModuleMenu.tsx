@@ -30,7 +30,7 @@ export function ModuleMenu({ module, index }: { module: ModuleDraft; index: numb
         <ActionSheet
           title={module.title}
           actions={[
-            { label: t('module.rename'), icon: 'pencil-outline', onPress: () => setSheet('rename') },
+            { label: t('module.rename'), icon: 'create-outline', onPress: () => setSheet('rename') },
             index > 0 && {
               label: t('editor.moveUp'),
               icon: 'arrow-up',
