@@ -20,10 +20,12 @@ import { PaymentSheet } from './PaymentSheet';
 import { useCheckoutForm } from './useCheckoutForm';
 
 /** Keeps the course's open purchase after it has closed, until Retry dismisses its outcome. */
-function useShownPurchase(openPurchaseId: string | undefined) {
-  const [shownPurchase, setShownPurchase] = useState({ id: openPurchaseId, isDismissed: false });
-  if (openPurchaseId !== undefined && openPurchaseId !== shownPurchase.id) {
-    setShownPurchase({ id: openPurchaseId, isDismissed: false });
+function useShownPurchase(openPurchaseId: string | undefined, createdPurchaseId: string | undefined) {
+  // A purchase that was settled before its response is never the course's open one.
+  const latestPurchaseId = createdPurchaseId ?? openPurchaseId;
+  const [shownPurchase, setShownPurchase] = useState({ id: latestPurchaseId, isDismissed: false });
+  if (latestPurchaseId !== undefined && latestPurchaseId !== shownPurchase.id) {
+    setShownPurchase({ id: latestPurchaseId, isDismissed: false });
   }
 
   // After a lost response, the course is where the app first learns of the purchase.
@@ -40,8 +42,9 @@ function useShownPurchase(openPurchaseId: string | undefined) {
 export function CheckoutForm({ course }: { course: CourseDetail }) {
   const { t } = useTranslation(['checkout', 'catalog']);
   const isOffline = useIsOffline();
-  const { form, preselectNetwork, submitPayment, resetPayment, isSubmitting } = useCheckoutForm(course);
-  const { purchaseId, dismissPurchase } = useShownPurchase(course.openPurchaseId);
+  const { form, preselectNetwork, submitPayment, resetPayment, isSubmitting, createdPurchaseId } =
+    useCheckoutForm(course);
+  const { purchaseId, dismissPurchase } = useShownPurchase(course.openPurchaseId, createdPurchaseId);
 
   function returnToForm() {
     resetPayment();

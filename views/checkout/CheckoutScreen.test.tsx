@@ -242,3 +242,14 @@ test('the checkout names the spoken language', async () => {
 
   expect(screen.getByText(/Taught in Luganda/)).toBeOnTheScreen();
 });
+
+test('a purchase that is paid before its response is shown as received', async () => {
+  await renderCheckout();
+  fakeApi.on('POST /purchases', buildPurchase({ status: 'succeeded' }));
+  fakeApi.on('GET /purchases/:id', buildPurchase({ status: 'succeeded' }));
+  fakeApi.on('GET /courses/:id', buildCourse({ isOwned: true }));
+
+  await pressButton(/^Pay UGX/);
+
+  expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+});

@@ -57,6 +57,7 @@ export function useCheckoutForm(course: CourseDetail) {
   /** Call once the outcome is known. The next Pay then sends a new prompt. */
   function resetPayment() {
     idempotencyKeys.clear();
+    createPurchase.reset();
     form.clearErrors();
   }
 
@@ -69,5 +70,12 @@ export function useCheckoutForm(course: CourseDetail) {
     );
   });
 
-  return { form, preselectNetwork, submitPayment, resetPayment, isSubmitting: createPurchase.isPending };
+  return {
+    form,
+    preselectNetwork,
+    submitPayment,
+    resetPayment,
+    isSubmitting: createPurchase.isPending,
+    createdPurchaseId: createPurchase.data?.id,
+  };
 }

@@ -71,7 +71,7 @@ export function LessonSummary({ course, lesson, controller, onSelectLesson }: Le
           )}
         </View>
       )}
-      {isLessonCompleted && isCourseCompleted && (
+      {isLessonCompleted && isCourseCompleted && !isLessonBlocked(lesson) && (
         <Notice
           tone="success"
           icon="trophy"
