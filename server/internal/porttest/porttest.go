@@ -3,21 +3,39 @@ package porttest
 
 import (
 	"net"
+	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 )
 
-// FindFreePorts returns portCount distinct loopback ports that were free a moment ago.
+// The range is below the ephemeral ports, which any outgoing connection could take before the server binds them.
+const (
+	firstPort = 24000
+	lastPort  = 32000
+)
+
+// FindFreePorts returns portCount free loopback TCP ports, which no other test receives until t ends.
 func FindFreePorts(t testing.TB, portCount int) []string {
 	t.Helper()
-	ports := make([]string, portCount)
-	for index := range ports {
-		listener, err := net.Listen("tcp", "127.0.0.1:0")
-		require.NoError(t, err)
-		defer listener.Close()
-		_, ports[index], err = net.SplitHostPort(listener.Addr().String())
-		require.NoError(t, err)
+	var ports []string
+	for number := firstPort; number <= lastPort && len(ports) < portCount; number++ {
+		if port := strconv.Itoa(number); reservePort(t, port) {
+			ports = append(ports, port)
+		}
 	}
+	require.Len(t, ports, portCount, "free ports between %d and %d", firstPort, lastPort)
 	return ports
+}
+
+// reservePort holds the UDP port of the same number as a lock between test processes, and leaves the TCP port unbound.
+func reservePort(t testing.TB, port string) bool {
+	address := net.JoinHostPort("127.0.0.1", port)
+	lock, err := net.ListenPacket("udp", address)
+	if err != nil {
+		return false
+	}
+	t.Cleanup(func() { _ = lock.Close() })
+	listener, err := net.Listen("tcp", address)
+	return err == nil && listener.Close() == nil
 }
