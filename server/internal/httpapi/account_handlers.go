@@ -39,7 +39,7 @@ func (s *Server) CreateSession(
 	if err != nil {
 		return nil, err
 	}
-	return contract.CreateSession201JSONResponse{Token: signIn.Token, User: toUser(signIn.Profile)}, nil
+	return contract.CreateSession201JSONResponse{Token: signIn.Token, User: convertUser(signIn.Profile)}, nil
 }
 
 func (s *Server) DeleteSession(

@@ -17,7 +17,7 @@ func (s *Server) GetApplication(
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetApplication200JSONResponse(s.toApplication(application)), nil
+	return contract.GetApplication200JSONResponse(s.convertApplication(application)), nil
 }
 
 func (s *Server) SubmitApplication(
@@ -36,7 +36,7 @@ func (s *Server) SubmitApplication(
 	if err != nil {
 		return nil, err
 	}
-	return contract.SubmitApplication200JSONResponse(s.toApplication(application)), nil
+	return contract.SubmitApplication200JSONResponse(s.convertApplication(application)), nil
 }
 
 func (s *Server) CreatePayoutNumberCode(
@@ -57,10 +57,10 @@ func (s *Server) ChangePayoutNumber(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ChangePayoutNumber200JSONResponse(s.toApplication(application)), nil
+	return contract.ChangePayoutNumber200JSONResponse(s.convertApplication(application)), nil
 }
 
-func (s *Server) toApplication(application instructor.Application) contract.Application {
+func (s *Server) convertApplication(application instructor.Application) contract.Application {
 	return contract.Application{
 		ID:            application.ID,
 		Status:        contract.ApplicationStatus(application.Status),

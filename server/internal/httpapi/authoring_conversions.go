@@ -32,25 +32,25 @@ func fromCourseDetails(details contract.CourseDetails) course.Details {
 	}
 }
 
-func (s *Server) toAuthoredCourse(authored course.Authored) contract.AuthoredCourse {
+func (s *Server) convertAuthoredCourse(authored course.Authored) contract.AuthoredCourse {
 	return contract.AuthoredCourse{
 		ID:             authored.ID,
 		Status:         contract.CourseStatus(authored.GetStatus(authored.Revision.Status)),
-		RevisionStatus: toOpenRevisionStatus(authored.Revision.Status),
+		RevisionStatus: convertOpenRevisionStatus(authored.Revision.Status),
 		ReviewReason:   authored.GetReviewReason(),
 		Version:        authored.Version,
-		Revision:       s.toRevision(authored.Revision),
+		Revision:       s.convertRevision(authored.Revision),
 		SubmitBlockers: convertStrings[contract.SubmitBlocker](authored.ListSubmitBlockers()),
 	}
 }
 
-func (s *Server) toAuthoredCourseSummary(summary course.AuthoredSummary) contract.AuthoredCourseSummary {
+func (s *Server) convertAuthoredCourseSummary(summary course.AuthoredSummary) contract.AuthoredCourseSummary {
 	return contract.AuthoredCourseSummary{
 		ID:             summary.ID,
 		Title:          summary.Title,
 		Thumbnail:      mapOptional(summary.ThumbnailKey, s.convertThumbnail),
 		Status:         contract.CourseStatus(summary.GetStatus(summary.RevisionStatus)),
-		RevisionStatus: toOpenRevisionStatus(summary.RevisionStatus),
+		RevisionStatus: convertOpenRevisionStatus(summary.RevisionStatus),
 		ReviewReason:   summary.ReviewReason,
 		LearnerCount:   summary.LearnerCount,
 		SubmittedAt:    summary.SubmittedAt,
@@ -58,14 +58,14 @@ func (s *Server) toAuthoredCourseSummary(summary course.AuthoredSummary) contrac
 	}
 }
 
-func toOpenRevisionStatus(status course.RevisionStatus) *contract.RevisionStatus {
+func convertOpenRevisionStatus(status course.RevisionStatus) *contract.RevisionStatus {
 	if status == course.RevisionApproved {
 		return nil
 	}
 	return new(contract.RevisionStatus(status))
 }
 
-func (s *Server) toRevision(revision course.Revision) contract.Revision {
+func (s *Server) convertRevision(revision course.Revision) contract.Revision {
 	return contract.Revision{
 		Details: contract.CourseDetails{
 			Title:            revision.Title,
@@ -76,15 +76,15 @@ func (s *Server) toRevision(revision course.Revision) contract.Revision {
 			ThumbnailPhotoID: revision.ThumbnailPhotoID,
 		},
 		Thumbnail: mapOptional(revision.GetThumbnailKey(), s.convertThumbnail),
-		Modules:   mapSlice(revision.Modules, s.toRevisionModule),
+		Modules:   mapSlice(revision.Modules, s.convertRevisionModule),
 	}
 }
 
-func (s *Server) toRevisionModule(module course.Module) contract.RevisionModule {
-	return contract.RevisionModule{ID: module.ID, Title: module.Title, Lessons: mapSlice(module.Lessons, s.toRevisionLesson)}
+func (s *Server) convertRevisionModule(module course.Module) contract.RevisionModule {
+	return contract.RevisionModule{ID: module.ID, Title: module.Title, Lessons: mapSlice(module.Lessons, s.convertRevisionLesson)}
 }
 
-func (s *Server) toRevisionLesson(lesson course.Lesson) contract.RevisionLesson {
+func (s *Server) convertRevisionLesson(lesson course.Lesson) contract.RevisionLesson {
 	return contract.RevisionLesson{
 		ID:            lesson.ID,
 		Title:         lesson.Title,

@@ -18,7 +18,7 @@ func (s *Server) ListAuthoredCourses(
 		return nil, err
 	}
 	return contract.ListAuthoredCourses200JSONResponse{
-		Items:      mapSlice(page.Items, s.toAuthoredCourseSummary),
+		Items:      mapSlice(page.Items, s.convertAuthoredCourseSummary),
 		NextCursor: page.NextCursor,
 	}, nil
 }
@@ -30,7 +30,7 @@ func (s *Server) CreateCourse(
 	if err != nil {
 		return nil, err
 	}
-	return contract.CreateCourse201JSONResponse(s.toAuthoredCourse(authored)), nil
+	return contract.CreateCourse201JSONResponse(s.convertAuthoredCourse(authored)), nil
 }
 
 func (s *Server) GetAuthoredCourse(
@@ -40,7 +40,7 @@ func (s *Server) GetAuthoredCourse(
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetAuthoredCourse200JSONResponse(s.toAuthoredCourse(authored)), nil
+	return contract.GetAuthoredCourse200JSONResponse(s.convertAuthoredCourse(authored)), nil
 }
 
 func (s *Server) SaveCourseDraft(
@@ -50,7 +50,7 @@ func (s *Server) SaveCourseDraft(
 	if err != nil {
 		return nil, err
 	}
-	return contract.SaveCourseDraft200JSONResponse(s.toAuthoredCourse(authored)), nil
+	return contract.SaveCourseDraft200JSONResponse(s.convertAuthoredCourse(authored)), nil
 }
 
 func (s *Server) DiscardCourseDraft(
@@ -66,7 +66,7 @@ func (s *Server) SubmitCourse(
 	if err != nil {
 		return nil, err
 	}
-	return contract.SubmitCourse200JSONResponse(s.toAuthoredCourse(authored)), nil
+	return contract.SubmitCourse200JSONResponse(s.convertAuthoredCourse(authored)), nil
 }
 
 func (s *Server) WithdrawCourse(
@@ -76,7 +76,7 @@ func (s *Server) WithdrawCourse(
 	if err != nil {
 		return nil, err
 	}
-	return contract.WithdrawCourse200JSONResponse(s.toAuthoredCourse(authored)), nil
+	return contract.WithdrawCourse200JSONResponse(s.convertAuthoredCourse(authored)), nil
 }
 
 func (s *Server) UnlistCourse(
@@ -86,5 +86,5 @@ func (s *Server) UnlistCourse(
 	if err != nil {
 		return nil, err
 	}
-	return contract.UnlistCourse200JSONResponse(s.toAuthoredCourse(authored)), nil
+	return contract.UnlistCourse200JSONResponse(s.convertAuthoredCourse(authored)), nil
 }

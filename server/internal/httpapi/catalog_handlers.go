@@ -25,7 +25,10 @@ func (s *Server) ListCourses(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListCourses200JSONResponse{Items: mapSlice(page.Items, s.toCourseSummary), NextCursor: page.NextCursor}, nil
+	return contract.ListCourses200JSONResponse{
+		Items:      mapSlice(page.Items, s.convertCourseSummary),
+		NextCursor: page.NextCursor,
+	}, nil
 }
 
 func (s *Server) GetCourse(
@@ -35,7 +38,7 @@ func (s *Server) GetCourse(
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetCourse200JSONResponse(s.toCourseDetail(detail, getActor(ctx))), nil
+	return contract.GetCourse200JSONResponse(s.convertCourseDetail(detail, getActor(ctx))), nil
 }
 
 func (s *Server) SetCourseRating(
@@ -44,7 +47,7 @@ func (s *Server) SetCourseRating(
 	return contract.SetCourseRating204Response{}, s.services.Course.SetRating(ctx, getActor(ctx), request.ID, request.Body.Stars)
 }
 
-func (s *Server) toCourseSummary(summary course.Summary) contract.CourseSummary {
+func (s *Server) convertCourseSummary(summary course.Summary) contract.CourseSummary {
 	return contract.CourseSummary{
 		ID:             summary.CourseID,
 		Title:          summary.Title,
@@ -54,12 +57,12 @@ func (s *Server) toCourseSummary(summary course.Summary) contract.CourseSummary 
 		InstructorName: summary.InstructorName,
 		PriceUgx:       summary.PriceUgx,
 		LessonCount:    summary.LessonCount,
-		Rating:         toRating(summary.RatingTotals),
+		Rating:         convertRating(summary.RatingTotals),
 		IsOwned:        summary.IsOwned,
 	}
 }
 
-func (s *Server) toCourseDetail(detail course.Detail, actor account.Actor) contract.CourseDetail {
+func (s *Server) convertCourseDetail(detail course.Detail, actor account.Actor) contract.CourseDetail {
 	return contract.CourseDetail{
 		ID:             detail.ID,
 		Title:          detail.Title,
@@ -81,8 +84,8 @@ func (s *Server) toCourseDetail(detail course.Detail, actor account.Actor) contr
 		LessonCount:    detail.LessonCount,
 		DurationSec:    detail.DurationSec,
 		SizeBytes:      detail.SizeBytes,
-		Rating:         toRating(detail.RatingTotals),
-		Modules:        mapSlice(detail.Modules, toLiveModule),
+		Rating:         convertRating(detail.RatingTotals),
+		Modules:        mapSlice(detail.Modules, convertLiveModule),
 		IsListed:       detail.IsListed,
 		ShareURL:       s.buildShareURL(detail.ID),
 		IsOwned:        detail.IsOwned,
@@ -92,18 +95,18 @@ func (s *Server) toCourseDetail(detail course.Detail, actor account.Actor) contr
 	}
 }
 
-func toRating(totals course.RatingTotals) *contract.Rating {
+func convertRating(totals course.RatingTotals) *contract.Rating {
 	if totals.RatingCount == 0 {
 		return nil
 	}
 	return &contract.Rating{Average: totals.GetAverageRating(), Count: totals.RatingCount}
 }
 
-func toLiveModule(module course.LiveModule) contract.Module {
-	return contract.Module{ID: module.ID, Title: module.Title, Lessons: mapSlice(module.Lessons, toLiveLesson)}
+func convertLiveModule(module course.LiveModule) contract.Module {
+	return contract.Module{ID: module.ID, Title: module.Title, Lessons: mapSlice(module.Lessons, convertLiveLesson)}
 }
 
-func toLiveLesson(lesson course.LiveLesson) contract.Lesson {
+func convertLiveLesson(lesson course.LiveLesson) contract.Lesson {
 	result := contract.Lesson{
 		ID:            lesson.ID,
 		Title:         lesson.Title,

@@ -29,7 +29,7 @@ func (s *Server) GetEarnings(
 		PendingUgx:       summary.PendingUgx,
 		MinimumPayoutUgx: payout.MinPayoutUgx,
 		NextPayoutDate:   types.Date{Time: summary.NextBatchAt},
-		Weeks:            mapSlice(summary.Weeks, toWeeklyEarning),
+		Weeks:            mapSlice(summary.Weeks, convertWeeklyEarning),
 	}, nil
 }
 
@@ -41,7 +41,10 @@ func (s *Server) ListCourseSales(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListCourseSales200JSONResponse{Items: mapSlice(page.Items, toCourseSales), NextCursor: page.NextCursor}, nil
+	return contract.ListCourseSales200JSONResponse{
+		Items:      mapSlice(page.Items, convertCourseSales),
+		NextCursor: page.NextCursor,
+	}, nil
 }
 
 func (s *Server) ListPayouts(
@@ -52,14 +55,14 @@ func (s *Server) ListPayouts(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListPayouts200JSONResponse{Items: mapSlice(page.Items, toPayout), NextCursor: page.NextCursor}, nil
+	return contract.ListPayouts200JSONResponse{Items: mapSlice(page.Items, convertPayout), NextCursor: page.NextCursor}, nil
 }
 
-func toWeeklyEarning(week payout.WeeklyEarning) contract.WeeklyEarning {
+func convertWeeklyEarning(week payout.WeeklyEarning) contract.WeeklyEarning {
 	return contract.WeeklyEarning{StartDate: types.Date{Time: week.StartDate}, ShareUgx: week.ShareUgx}
 }
 
-func toCourseSales(sales payout.CourseSales) contract.CourseSales {
+func convertCourseSales(sales payout.CourseSales) contract.CourseSales {
 	return contract.CourseSales{
 		CourseID:    sales.CourseID,
 		CourseTitle: sales.CourseTitle,
@@ -69,7 +72,7 @@ func toCourseSales(sales payout.CourseSales) contract.CourseSales {
 	}
 }
 
-func toPayout(transfer payout.Transfer) contract.Payout {
+func convertPayout(transfer payout.Transfer) contract.Payout {
 	result := contract.Payout{
 		ID:          transfer.ID,
 		AmountUgx:   transfer.AmountUgx,

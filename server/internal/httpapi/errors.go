@@ -57,7 +57,7 @@ func writeError(c *gin.Context, err error) {
 		appError = errInternal
 	}
 
-	body := toErrorBody(appError)
+	body := convertErrorBody(appError)
 	if body.RetryAfterSec != nil {
 		c.Header("Retry-After", strconv.Itoa(*body.RetryAfterSec))
 	}
@@ -73,7 +73,7 @@ func writeDecodingError(c *gin.Context, err error) {
 	writeError(c, errMalformed.WithMessage(err.Error()))
 }
 
-func toErrorBody(appError *apperror.Error) contract.Error {
+func convertErrorBody(appError *apperror.Error) contract.Error {
 	body := contract.Error{
 		Code:              contract.ErrorCode(appError.Code),
 		Message:           appError.Describe(),

@@ -12,9 +12,9 @@ import (
 	"ensigo/server/internal/apperror"
 )
 
-func toParameterError(name string, err error) apperror.FieldError {
+func convertParameterError(name string, err error) apperror.FieldError {
 	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		return toFieldError(name, schemaError)
+		return convertFieldError(name, schemaError)
 	}
 	if errors.Is(err, openapi3filter.ErrInvalidRequired) {
 		return apperror.FieldError{Field: name, Code: "required", Message: "is missing"}
@@ -22,21 +22,21 @@ func toParameterError(name string, err error) apperror.FieldError {
 	return apperror.FieldError{Field: name, Code: "invalid", Message: "cannot be parsed as its type"}
 }
 
-func toBodyErrors(err error) []apperror.FieldError {
+func convertBodyErrors(err error) []apperror.FieldError {
 	var fieldErrors []apperror.FieldError
 	if causes, ok := errors.AsType[openapi3.MultiError](err); ok {
 		for _, cause := range causes {
-			fieldErrors = append(fieldErrors, toBodyErrors(cause)...)
+			fieldErrors = append(fieldErrors, convertBodyErrors(cause)...)
 		}
 	} else if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		fieldErrors = append(fieldErrors, toFieldError(strings.Join(schemaError.JSONPointer(), "."), schemaError))
+		fieldErrors = append(fieldErrors, convertFieldError(strings.Join(schemaError.JSONPointer(), "."), schemaError))
 	} else {
 		fieldErrors = append(fieldErrors, apperror.FieldError{Code: "invalid", Message: "violates its schema"})
 	}
 	return fieldErrors
 }
 
-func toFieldError(field string, schemaError *openapi3.SchemaError) apperror.FieldError {
+func convertFieldError(field string, schemaError *openapi3.SchemaError) apperror.FieldError {
 	schema := schemaError.Schema
 	result := apperror.FieldError{
 		Field:   field,

@@ -19,17 +19,17 @@ func (s *Server) ListMessages(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListMessages200JSONResponse{Items: mapSlice(page.Items, s.toMessage), NextCursor: page.NextCursor}, nil
+	return contract.ListMessages200JSONResponse{Items: mapSlice(page.Items, s.convertMessage), NextCursor: page.NextCursor}, nil
 }
 
 func (s *Server) CreateMessage(
 	ctx context.Context, request contract.CreateMessageRequestObject,
 ) (contract.CreateMessageResponseObject, error) {
-	message, err := s.services.Question.CreateMessage(ctx, getActor(ctx), request.ID, toMessageInput(*request.Body))
+	message, err := s.services.Question.CreateMessage(ctx, getActor(ctx), request.ID, convertMessageInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}
-	return contract.CreateMessage201JSONResponse(s.toMessage(message)), nil
+	return contract.CreateMessage201JSONResponse(s.convertMessage(message)), nil
 }
 
 func (s *Server) SetThreadReadPosition(
@@ -39,11 +39,11 @@ func (s *Server) SetThreadReadPosition(
 	return contract.SetThreadReadPosition204Response{}, err
 }
 
-func toMessageInput(request contract.MessageRequest) question.MessageInput {
+func convertMessageInput(request contract.MessageRequest) question.MessageInput {
 	return question.MessageInput{ID: request.ID, Text: request.Text, PhotoID: request.PhotoID}
 }
 
-func (s *Server) toMessage(message question.Message) contract.Message {
+func (s *Server) convertMessage(message question.Message) contract.Message {
 	return contract.Message{
 		ID:       message.ID,
 		ThreadID: message.ThreadID,

@@ -19,7 +19,7 @@ func (s *Server) ListLibraryCourses(
 		return nil, err
 	}
 	return contract.ListLibraryCourses200JSONResponse{
-		Items:      mapSlice(page.Items, s.toLibraryCourse),
+		Items:      mapSlice(page.Items, s.convertLibraryCourse),
 		NextCursor: page.NextCursor,
 	}, nil
 }
@@ -46,7 +46,7 @@ func (s *Server) SaveLessonProgress(
 	return contract.SaveLessonProgress204Response{}, s.services.Playback.SaveProgress(ctx, getActor(ctx), request.ID, update)
 }
 
-func (s *Server) toLibraryCourse(owned playback.LibraryCourse) contract.LibraryCourse {
+func (s *Server) convertLibraryCourse(owned playback.LibraryCourse) contract.LibraryCourse {
 	result := contract.LibraryCourse{
 		ID:                   owned.CourseID,
 		Title:                owned.Title,

@@ -16,7 +16,7 @@ func (s *Server) GetCurrentUser(
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetCurrentUser200JSONResponse(toUser(profile)), nil
+	return contract.GetCurrentUser200JSONResponse(convertUser(profile)), nil
 }
 
 func (s *Server) UpdateCurrentUser(
@@ -31,7 +31,7 @@ func (s *Server) UpdateCurrentUser(
 	if err != nil {
 		return nil, err
 	}
-	return contract.UpdateCurrentUser200JSONResponse(toUser(profile)), nil
+	return contract.UpdateCurrentUser200JSONResponse(convertUser(profile)), nil
 }
 
 func (s *Server) DeleteCurrentUser(
@@ -40,7 +40,7 @@ func (s *Server) DeleteCurrentUser(
 	return contract.DeleteCurrentUser204Response{}, s.services.Deletion.DeleteAccount(ctx, getActor(ctx))
 }
 
-func toUser(profile account.Profile) contract.User {
+func convertUser(profile account.Profile) contract.User {
 	return contract.User{
 		ID:                profile.ID,
 		Phone:             profile.Phone,

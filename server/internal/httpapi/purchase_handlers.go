@@ -26,7 +26,7 @@ func (s *Server) CreatePurchase(
 	if err != nil {
 		return nil, err
 	}
-	return contract.CreatePurchase201JSONResponse(toPurchase(receipt)), nil
+	return contract.CreatePurchase201JSONResponse(convertPurchase(receipt)), nil
 }
 
 func (s *Server) GetPurchase(
@@ -36,7 +36,7 @@ func (s *Server) GetPurchase(
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetPurchase200JSONResponse(toPurchase(receipt)), nil
+	return contract.GetPurchase200JSONResponse(convertPurchase(receipt)), nil
 }
 
 func (s *Server) ListPurchases(
@@ -47,10 +47,10 @@ func (s *Server) ListPurchases(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListPurchases200JSONResponse{Items: mapSlice(page.Items, toPurchase), NextCursor: page.NextCursor}, nil
+	return contract.ListPurchases200JSONResponse{Items: mapSlice(page.Items, convertPurchase), NextCursor: page.NextCursor}, nil
 }
 
-func toPurchase(receipt purchase.Receipt) contract.Purchase {
+func convertPurchase(receipt purchase.Receipt) contract.Purchase {
 	result := contract.Purchase{
 		ID:           receipt.ID,
 		CourseID:     receipt.CourseID,

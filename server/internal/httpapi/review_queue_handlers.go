@@ -35,7 +35,7 @@ func (s *Server) ListPendingApplications(
 		return nil, err
 	}
 	return contract.ListPendingApplications200JSONResponse{
-		Items:      mapSlice(page.Items, s.toPendingApplication),
+		Items:      mapSlice(page.Items, s.convertPendingApplication),
 		NextCursor: page.NextCursor,
 	}, nil
 }
@@ -49,7 +49,7 @@ func (s *Server) ListPendingCourses(
 		return nil, err
 	}
 	return contract.ListPendingCourses200JSONResponse{
-		Items:      mapSlice(page.Items, s.toPendingCourse),
+		Items:      mapSlice(page.Items, s.convertPendingCourse),
 		NextCursor: page.NextCursor,
 	}, nil
 }
@@ -63,7 +63,7 @@ func (s *Server) ListPendingShorts(
 		return nil, err
 	}
 	return contract.ListPendingShorts200JSONResponse{
-		Items:      mapSlice(page.Items, s.toPendingShort),
+		Items:      mapSlice(page.Items, s.convertPendingShort),
 		NextCursor: page.NextCursor,
 	}, nil
 }
@@ -80,13 +80,13 @@ func (s *Server) GetCourseSubmission(
 		SubmissionID:     *comparison.Submitted.SubmissionID,
 		Author:           contract.Person{ID: comparison.AuthorID, Name: comparison.AuthorName},
 		IsAuthorApproved: comparison.IsAuthorApproved,
-		Submitted:        s.toRevision(*comparison.Submitted),
-		Live:             mapOptional(comparison.Live, s.toRevision),
+		Submitted:        s.convertRevision(*comparison.Submitted),
+		Live:             mapOptional(comparison.Live, s.convertRevision),
 		SubmittedAt:      *comparison.Submitted.SubmittedAt,
 	}, nil
 }
 
-func (s *Server) toPendingApplication(pending review.PendingApplication) contract.PendingApplication {
+func (s *Server) convertPendingApplication(pending review.PendingApplication) contract.PendingApplication {
 	result := contract.PendingApplication{
 		ID:           pending.ID,
 		SubmissionID: pending.SubmissionID,
@@ -107,7 +107,7 @@ func (s *Server) toPendingApplication(pending review.PendingApplication) contrac
 	return result
 }
 
-func (s *Server) toPendingCourse(pending review.PendingCourse) contract.PendingCourse {
+func (s *Server) convertPendingCourse(pending review.PendingCourse) contract.PendingCourse {
 	return contract.PendingCourse{
 		ID:               pending.CourseID,
 		Title:            pending.Title,
@@ -122,7 +122,7 @@ func (s *Server) toPendingCourse(pending review.PendingCourse) contract.PendingC
 	}
 }
 
-func (s *Server) toPendingShort(pending short.Short) contract.PendingShort {
+func (s *Server) convertPendingShort(pending short.Short) contract.PendingShort {
 	return contract.PendingShort{
 		ID:           pending.ID,
 		SubmissionID: pending.VideoID,

@@ -18,12 +18,12 @@ func (s *Server) CreateThread(
 	body, actor := request.Body, getActor(ctx)
 	view, err := s.services.Question.CreateThread(ctx, actor, question.ThreadInput{
 		ID: body.ID, CourseID: body.CourseID, LessonID: body.LessonID, PositionSec: getOrZero(body.PositionSec),
-		Message: toMessageInput(body.Message),
+		Message: convertMessageInput(body.Message),
 	})
 	if err != nil {
 		return nil, err
 	}
-	return contract.CreateThread201JSONResponse(toThread(view, actor.UserID)), nil
+	return contract.CreateThread201JSONResponse(convertThread(view, actor.UserID)), nil
 }
 
 func (s *Server) GetThread(
@@ -34,7 +34,7 @@ func (s *Server) GetThread(
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetThread200JSONResponse(toThread(view, actor.UserID)), nil
+	return contract.GetThread200JSONResponse(convertThread(view, actor.UserID)), nil
 }
 
 func (s *Server) CloseThread(
@@ -45,7 +45,7 @@ func (s *Server) CloseThread(
 	if err != nil {
 		return nil, err
 	}
-	return contract.CloseThread200JSONResponse(toThread(view, actor.UserID)), nil
+	return contract.CloseThread200JSONResponse(convertThread(view, actor.UserID)), nil
 }
 
 func (s *Server) ListThreads(
@@ -57,7 +57,7 @@ func (s *Server) ListThreads(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListThreads200JSONResponse(toThreadPage(page, actor.UserID)), nil
+	return contract.ListThreads200JSONResponse(convertThreadPage(page, actor.UserID)), nil
 }
 
 func (s *Server) ListInboxThreads(
@@ -69,7 +69,7 @@ func (s *Server) ListInboxThreads(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListInboxThreads200JSONResponse(toThreadPage(page, actor.UserID)), nil
+	return contract.ListInboxThreads200JSONResponse(convertThreadPage(page, actor.UserID)), nil
 }
 
 func (s *Server) ListOverdueThreads(
@@ -82,7 +82,7 @@ func (s *Server) ListOverdueThreads(
 		return nil, err
 	}
 	items := mapSlice(page.Items, func(view question.ThreadView) contract.OverdueThread {
-		return contract.OverdueThread{Thread: toThread(view, actor.UserID), InstructorPhone: view.InstructorPhone}
+		return contract.OverdueThread{Thread: convertThread(view, actor.UserID), InstructorPhone: view.InstructorPhone}
 	})
 	return contract.ListOverdueThreads200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
@@ -97,12 +97,12 @@ func (s *Server) GetThreadCounts(
 	return contract.GetThreadCounts200JSONResponse{UnreadCount: counts.UnreadCount, InboxCount: counts.InboxCount}, nil
 }
 
-func toThreadPage(page pagination.Page[question.ThreadView], readerID uuid.UUID) contract.ThreadPage {
-	items := mapSlice(page.Items, func(view question.ThreadView) contract.Thread { return toThread(view, readerID) })
+func convertThreadPage(page pagination.Page[question.ThreadView], readerID uuid.UUID) contract.ThreadPage {
+	items := mapSlice(page.Items, func(view question.ThreadView) contract.Thread { return convertThread(view, readerID) })
 	return contract.ThreadPage{Items: items, NextCursor: page.NextCursor}
 }
 
-func toThread(view question.ThreadView, readerID uuid.UUID) contract.Thread {
+func convertThread(view question.ThreadView, readerID uuid.UUID) contract.Thread {
 	thread := contract.Thread{
 		ID:            view.ID,
 		CourseID:      view.CourseID,

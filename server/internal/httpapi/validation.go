@@ -59,7 +59,7 @@ func validateRequest(c *gin.Context) {
 	var fieldErrors []apperror.FieldError
 	for _, parameter := range current.parameters {
 		if err := openapi3filter.ValidateParameter(c.Request.Context(), input, parameter.Value); err != nil {
-			fieldErrors = append(fieldErrors, toParameterError(parameter.Value.Name, err))
+			fieldErrors = append(fieldErrors, convertParameterError(parameter.Value.Name, err))
 		}
 	}
 	if body := current.route.Operation.RequestBody; body != nil && !current.hasBinaryBody {
@@ -91,7 +91,7 @@ func validateJSONBody(input *openapi3filter.RequestValidationInput, body *openap
 		if _, isSchemaError := errors.AsType[*openapi3.SchemaError](err); !isSchemaError {
 			return nil, errMalformed.WithMessage("the request body must be valid JSON, with Content-Type application/json")
 		}
-		return toBodyErrors(errors.Unwrap(err)), nil
+		return convertBodyErrors(errors.Unwrap(err)), nil
 	}
 	if validated, ok := request.Body.(interface{ ValidatedValue() any }); ok && bytes.Contains(content, []byte(`\u0000`)) {
 		return findNULStrings(validated.ValidatedValue(), ""), nil
