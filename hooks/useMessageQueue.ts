@@ -15,7 +15,7 @@ import {
   useMessageStore,
 } from '../stores/messageStore';
 import { showToast } from '../stores/toastStore';
-import { cacheCreatedThread, cacheSentMessage, refreshThread } from './threads';
+import { cacheCreatedThread, cacheSentMessage, refreshThread } from './useThreads';
 import { useServices } from './useServices';
 
 /** The result is saved, so that a retry of the message does not spend data on its photo again. */

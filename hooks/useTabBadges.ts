@@ -1,6 +1,6 @@
 // The counts on the bottom tabs. A count of 0 shows no badge.
 import { useMessageStore } from '../stores/messageStore';
-import { useThreadCounts } from './threads';
+import { useThreadCounts } from './useThreads';
 
 export function useTabBadges(): { questions: number; teach: number } {
   const { data: counts } = useThreadCounts();

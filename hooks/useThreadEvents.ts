@@ -6,7 +6,7 @@ import type { RealtimeEvent } from '../api/generated';
 import { useIsOffline } from '../stores/connectivityStore';
 import { useMessageStore } from '../stores/messageStore';
 import { useSessionStore } from '../stores/sessionStore';
-import { hasCachedMessage, refreshAllThreads, refreshThread } from './threads';
+import { hasCachedMessage, refreshAllThreads, refreshThread } from './useThreads';
 import { useIsAppActive } from './useIsAppActive';
 import { refreshReviewCounts } from './useReview';
 

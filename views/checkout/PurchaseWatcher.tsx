@@ -5,7 +5,7 @@ import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Purchase } from '../../api/generated';
-import { useRequestNotificationPermission } from '../../hooks/notifications';
+import { useRequestNotificationPermission } from '../../hooks/useNotifications';
 import { applyPurchaseOutcome, usePurchase } from '../../hooks/usePurchases';
 import { showToast } from '../../stores/toastStore';
 import {

@@ -7,7 +7,7 @@ import { ListSkeleton } from '../../components/ListSkeleton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useInboxThreads } from '../../hooks/threads';
+import { useInboxThreads } from '../../hooks/useThreads';
 import { InboxRow } from './inbox/InboxRow';
 
 export function InboxScreen() {

@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
-import { useInboxThreads, useThreadCounts } from '../../hooks/threads';
+import { useInboxThreads, useThreadCounts } from '../../hooks/useThreads';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { InboxRow } from './inbox/InboxRow';
 

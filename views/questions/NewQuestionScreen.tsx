@@ -13,7 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextInput } from '../../components/TextInput';
-import { useRequestNotificationPermission } from '../../hooks/notifications';
+import { useRequestNotificationPermission } from '../../hooks/useNotifications';
 import { hasContent, queueQuestion, updateDraft, useDraft } from '../../stores/messageStore';
 import { formatClock } from '../../utils/duration';
 import { playTapHaptic } from '../../utils/haptics';

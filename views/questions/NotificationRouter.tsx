@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import type { NotificationData } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
 import type { RootStackParamList } from '../../app/routes';
-import { usePushRegistration } from '../../hooks/notifications';
+import { usePushRegistration } from '../../hooks/useNotifications';
 import { useServices } from '../../hooks/useServices';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 

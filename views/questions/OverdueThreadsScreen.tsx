@@ -6,7 +6,7 @@ import { ListSkeleton } from '../../components/ListSkeleton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useOverdueThreads } from '../../hooks/threads';
+import { useOverdueThreads } from '../../hooks/useThreads';
 import { OverdueCard } from './inbox/OverdueCard';
 
 export function OverdueThreadsScreen() {

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Thread, User } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
-import { cacheCreatedThread } from '../../hooks/threads';
+import { cacheCreatedThread } from '../../hooks/useThreads';
 import { buildMessage, buildThread, getInstantInHours } from '../../test/builders/thread';
 import { buildUser } from '../../test/builders/user';
 import { failWith, fakeApi } from '../../test/fakes/api';

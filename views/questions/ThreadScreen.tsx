@@ -8,7 +8,7 @@ import type { RootScreenProps } from '../../app/routes';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
-import { refreshThread, useMessages, useThread } from '../../hooks/threads';
+import { refreshThread, useMessages, useThread } from '../../hooks/useThreads';
 import { isQuestion, useQueuedMessages } from '../../stores/messageStore';
 import { MessageList } from './thread/MessageList';
 import { ThreadFooter } from './thread/ThreadFooter';

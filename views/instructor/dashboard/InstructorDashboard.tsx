@@ -7,7 +7,7 @@ import { OfflineBanner } from '../../../components/OfflineBanner';
 import { RefreshableScrollView } from '../../../components/RefreshableScrollView';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/TabHeader';
-import { refreshAllThreads } from '../../../hooks/threads';
+import { refreshAllThreads } from '../../../hooks/useThreads';
 import { useAuthoredCourses } from '../../../hooks/useAuthoredCourses';
 import { invalidateAuthoredShorts } from '../../../hooks/useAuthoredShorts';
 import { useEarnings } from '../../../hooks/useEarnings';

@@ -7,7 +7,7 @@ import { ListSkeleton } from '../../../components/ListSkeleton';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PagedList } from '../../../components/PagedList';
 import { RefreshableScrollView } from '../../../components/RefreshableScrollView';
-import { useAskedThreads } from '../../../hooks/threads';
+import { useAskedThreads } from '../../../hooks/useThreads';
 import { isQuestion, useMessageStore } from '../../../stores/messageStore';
 import { QueuedQuestionCard } from './QueuedQuestionCard';
 import { ThreadCard } from './ThreadCard';

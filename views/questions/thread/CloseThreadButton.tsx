@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { useCloseThread } from '../../../hooks/threads';
+import { useCloseThread } from '../../../hooks/useThreads';
 
 export function CloseThreadButton({ threadId }: { threadId: string }) {
   const { t } = useTranslation('questions');

@@ -5,7 +5,7 @@ import { FlatList, View } from 'react-native';
 import type { Message, Thread } from '../../../api/generated';
 import { flattenPages } from '../../../api/pagination';
 import { PagedListFooter } from '../../../components/PagedListFooter';
-import type { useMessages } from '../../../hooks/threads';
+import type { useMessages } from '../../../hooks/useThreads';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import type { QueuedMessage } from '../../../stores/messageStore';
 import { CloseThreadButton } from './CloseThreadButton';

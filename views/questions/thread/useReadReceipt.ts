@@ -2,7 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useMarkThreadRead } from '../../../hooks/threads';
+import { useMarkThreadRead } from '../../../hooks/useThreads';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { useIsOffline } from '../../../stores/connectivityStore';
 
