@@ -4,8 +4,14 @@ import type { StoredFile } from '../services/files';
 import { updateTransferRate } from '../utils/transferRate';
 import { createAccountStore } from './accountStore';
 
-export type UploadTarget =
-  { kind: 'lesson'; courseId: string } | { kind: 'short'; title: string; category: Category };
+interface LessonUploadTarget {
+  kind: 'lesson';
+  courseId: string;
+  /** The lesson's earlier video, which it gets back if the upload is cancelled. */
+  replacedVideoId?: string;
+}
+
+export type UploadTarget = LessonUploadTarget | { kind: 'short'; title: string; category: Category };
 
 export interface QueuedUpload {
   /** Client-generated; also the ID of the video. */

@@ -1,5 +1,12 @@
 // Stateful fake routes for one course and its uploads, which follow the contract's rules.
-import type { AuthoredCourse, CourseDraft, Upload, UploadRequest, Video } from '../../api/generated';
+import type {
+  AuthoredCourse,
+  CourseDraft,
+  RevisionLesson,
+  Upload,
+  UploadRequest,
+  Video,
+} from '../../api/generated';
 import { extractContent, listLessons, listVideoIds } from '../../utils/courseContent';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { failWith, fakeApi } from './api';
@@ -14,8 +21,11 @@ interface ReceivedUpload {
 
 export class FakeAuthoringServer {
   readonly uploads = new Map<string, ReceivedUpload>();
+  /** A video stays its owner's after a draft stops naming it. */
+  private readonly initialLessons: RevisionLesson[];
 
   constructor(public course: AuthoredCourse) {
+    this.initialLessons = listLessons(course.revision);
     fakeApi.on('GET /instructor/courses/:id', () => this.course);
     fakeApi.on<CourseDraft>('PUT /instructor/courses/:id/draft', ({ body }) => this.saveDraft(body));
     fakeApi.on<UploadRequest>('POST /uploads', ({ body }) => this.createUpload(body));
@@ -69,10 +79,8 @@ export class FakeAuthoringServer {
   }
 
   private findVideo(id = ''): Video | undefined {
-    return (
-      this.uploads.get(id)?.video ??
-      listLessons(this.course.revision).find((lesson) => lesson.video?.id === id)?.video
-    );
+    const lessons = [...listLessons(this.course.revision), ...this.initialLessons];
+    return this.uploads.get(id)?.video ?? lessons.find((lesson) => lesson.video?.id === id)?.video;
   }
 
   private createUpload({ id, sizeBytes }: UploadRequest): Upload {

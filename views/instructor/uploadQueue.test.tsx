@@ -122,6 +122,26 @@ test('a cancelled upload is removed from the server, the phone and the lesson', 
   await waitFor(() => expect(fakeApi.getRequests('DELETE /uploads/:id')).toHaveLength(1));
 });
 
+test('cancelling a replacement gives the lesson its earlier video back', async () => {
+  const lesson = buildRevisionLesson('Bran');
+  const modules = [buildRevisionModule('Ingredients', [lesson])];
+  const { server, services } = await renderCourseEditor(
+    new FakeAuthoringServer(buildAuthoredCourse({ modules })),
+  );
+  const getSavedVideoId = () => server.course.revision.modules[0]?.lessons[0]?.video?.id;
+  services.files.cachedFiles.set(VIDEO_URI, new Uint8Array(Buffer.from(VIDEO_CONTENT)));
+  fakeApi.on(CHUNK_ROUTE, NO_RESPONSE);
+  await chooseLessonAction('Bran', 'Replace video');
+  await pressButton('Choose from gallery');
+  await pressButton(/^Upload 0/);
+  await waitFor(() => expect(getSavedVideoId()).not.toBe(lesson.video?.id));
+
+  await chooseLessonAction('Bran', 'Cancel upload');
+  await pressButton('Cancel upload');
+
+  await waitFor(() => expect(getSavedVideoId()).toBe(lesson.video?.id));
+});
+
 test('deleting a lesson cancels its upload', async () => {
   await startStalledUpload();
 

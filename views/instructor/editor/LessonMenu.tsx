@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LessonDraft, Video } from '../../../api/generated';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { findUpload } from '../../../stores/uploadStore';
 import { findAdjacentPosition, moveLesson, removeLesson, updateLesson } from '../../../utils/courseContent';
 import { type Action, ActionSheet } from '../shared/ActionSheet';
 import { CancelUploadSheet } from '../uploads/CancelUploadSheet';
@@ -31,6 +32,11 @@ export function LessonMenu({ lesson, readyVideo, isUploading, sheet, onSheetChan
   function changeLesson(changes: Partial<LessonDraft>) {
     closeSheet();
     editCourse((previous) => updateLesson(previous, lesson.id, changes));
+  }
+
+  function restoreReplacedVideo() {
+    const target = findUpload(lesson.videoId)?.target;
+    changeLesson({ videoId: target?.kind === 'lesson' ? target.replacedVideoId : undefined });
   }
 
   function buildMoveAction(step: -1 | 1, label: string, icon: Action['icon']): Action | undefined {
@@ -88,9 +94,7 @@ export function LessonMenu({ lesson, readyVideo, isUploading, sheet, onSheetChan
     case 'video':
       return <LessonVideoSheet lesson={lesson} onClose={closeSheet} />;
     case 'cancelUpload':
-      return (
-        <CancelUploadSheet onConfirm={() => changeLesson({ videoId: undefined })} onClose={closeSheet} />
-      );
+      return <CancelUploadSheet onConfirm={restoreReplacedVideo} onClose={closeSheet} />;
     case 'rename':
       return (
         <TitleSheet

@@ -16,7 +16,8 @@ export function LessonVideoSheet({ lesson, onClose }: { lesson: LessonDraft; onC
   const video = useKeptVideo(target);
 
   function queueVideo(keptVideo: KeptVideo, allowsMobileData: boolean) {
-    const videoId = enqueueUpload(keptVideo, { kind: 'lesson', courseId: course.id }, allowsMobileData);
+    const uploadTarget = { kind: 'lesson', courseId: course.id, replacedVideoId: lesson.videoId } as const;
+    const videoId = enqueueUpload(keptVideo, uploadTarget, allowsMobileData);
     editCourse((previous) => updateLesson(previous, lesson.id, { videoId }));
     onClose();
   }
