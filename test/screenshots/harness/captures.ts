@@ -33,6 +33,13 @@ async function waitUntilSettled(page: Page): Promise<void> {
   );
 }
 
+/** Waits on both sides of the change: Chromium drops its event if a render reads the media query first. */
+export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await waitUntilSettled(page);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 export async function captureState(page: Page, screenName: string, state: string): Promise<Capture> {
   await waitUntilSettled(page);
   const image = await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, screenName, `${state}.png`) });

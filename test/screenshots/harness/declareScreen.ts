@@ -6,7 +6,7 @@ import type { BrowserContextOptions, Page } from '@playwright/test';
 import { setConnectionType } from '../../e2e/harness/connection';
 import type { Account, DevServer } from '../../e2e/harness/devServer';
 import { expect, test as base } from '../../e2e/harness/fixtures';
-import { type Capture, captureState, expandViewport, saveContactSheet } from './captures';
+import { type Capture, captureState, expandViewport, saveContactSheet, setColorScheme } from './captures';
 import { copyDemoData } from './demoData';
 import { holdRequests, lengthenAllTexts, type PathPattern, rewriteResponses } from './responses';
 
@@ -94,9 +94,9 @@ export function declareScreen<Body>(name: string, screen: ScreenDeclaration<Body
       await page.evaluate(() => window.chooseLanguage('en'));
       if (await expandViewport(page)) await capture(page, 'content-expanded');
       await page.setViewportSize(VIEWPORT);
-      await page.emulateMedia({ colorScheme: 'dark' });
+      await setColorScheme(page, 'dark');
       await capture(page, 'dark');
-      await page.emulateMedia({ colorScheme: 'light' });
+      await setColorScheme(page, 'light');
       await setConnectionType(page, 'none');
       await capture(page, 'offline');
       await closeScreen(page);
