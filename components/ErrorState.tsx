@@ -13,7 +13,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       tone="info"
       title={t('states.errorTitle')}
       message={getErrorMessage(error)}
-      action={{ label: t('actions.retry'), onPress: onRetry }}
+      action={{ label: t('actions.retry'), variant: 'tonal', onPress: onRetry }}
     />
   );
 }

@@ -41,7 +41,7 @@ export function SheetPanel({ title, isFullHeight, onClose, children }: SheetPane
           <View collapsable={false} className="gap-4 px-4 pb-3 pt-2.5">
             <View className="h-1 w-10 self-center rounded-full bg-outline" />
             {!!title && (
-              <Text variant="heading" role="heading">
+              <Text variant="heading" role="heading" numberOfLines={3}>
                 {title}
               </Text>
             )}

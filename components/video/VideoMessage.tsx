@@ -19,7 +19,7 @@ export function VideoMessage({ icon, message, action }: VideoMessageProps) {
       <Text color="onMedia" numberOfLines={4} className="text-center">
         {message}
       </Text>
-      {action && <Button variant="neutral" size="compact" className="mt-1 min-w-28" {...action} />}
+      {action && <Button variant="overlay" size="compact" className="mt-1 min-w-28" {...action} />}
     </View>
   );
 }

@@ -66,7 +66,7 @@ export function InstructorCard({ instructor }: { instructor: InstructorProfile }
       >
         <Text variant="metadata">{experience}</Text>
         <Text>{instructor.bio}</Text>
-        <Notice tone="success" icon="shield-checkmark" message={t('instructor.vetted')} />
+        <Notice tone="neutral" icon="shield-checkmark" message={t('instructor.vetted')} />
         <Button label={t('instructor.seeCourses')} variant="tonal" icon="school" onPress={openCourses} />
       </BottomSheet>
     </>

@@ -1,8 +1,9 @@
-// The time left to approve a payment prompt, inside a ring that empties.
+// The time left to approve a payment prompt, inside a ring that empties. At zero it shows a spinner.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useColors } from '../../hooks/useColors';
 import { formatClock } from '../../utils/duration';
@@ -37,9 +38,13 @@ export function CountdownRing({ remainingSec }: { remainingSec: number }) {
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
-      <Text variant="title" maxFontSizeMultiplier={1.2} style={{ fontVariant: ['tabular-nums'] }}>
-        {formatClock(remainingSec)}
-      </Text>
+      {remainingSec > 0 ? (
+        <Text variant="title" maxFontSizeMultiplier={1.2} style={{ fontVariant: ['tabular-nums'] }}>
+          {formatClock(remainingSec)}
+        </Text>
+      ) : (
+        <Spinner size="large" />
+      )}
     </View>
   );
 }

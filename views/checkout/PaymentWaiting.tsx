@@ -14,30 +14,27 @@ export function PaymentWaiting({ purchase, receivedAtMs }: { purchase: Purchase;
   const { t } = useTranslation(['checkout', 'common']);
   const isOffline = useIsOffline();
   const remainingSec = useCountdown(receivedAtMs + purchase.expiresInSec * 1000);
+  const phase = remainingSec > 0 ? 'waiting' : 'checking';
 
   return (
     <>
       <CountdownRing remainingSec={remainingSec} />
-      {remainingSec > 0 ? (
-        <PaymentMessage
-          title={t('waiting.title')}
-          message={t('waiting.message', {
-            phone: formatPhone(purchase.payerPhone),
-            amount: formatUgx(purchase.amountUgx),
-          })}
-        />
-      ) : (
-        <PaymentMessage title={t('checking.title')} message={t('checking.message')} />
-      )}
+      <PaymentMessage
+        title={t(`${phase}.title`)}
+        message={t(`${phase}.message`, {
+          phone: formatPhone(purchase.payerPhone),
+          amount: formatUgx(purchase.amountUgx),
+        })}
+      />
       {isOffline ? (
         <Notice
           tone="warning"
           icon="cloud-offline"
           title={t('common:states.offline')}
-          message={t('waiting.offline')}
+          message={t(`${phase}.offline`)}
         />
       ) : (
-        <Notice tone="neutral" icon="shield-checkmark" message={t('waiting.safeToLeave')} />
+        <Notice tone="neutral" icon="shield-checkmark" message={t(`${phase}.safeToLeave`)} />
       )}
     </>
   );

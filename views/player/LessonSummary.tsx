@@ -57,7 +57,7 @@ export function LessonSummary({ course, lesson, controller, onSelectLesson }: Le
         )}
       </View>
       {course.canPlayAll && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {course.isOwned && <AskQuestionButton course={course} getLessonReference={getLessonReference} />}
           {nextLesson && (
             <Button

@@ -7,11 +7,9 @@ import type { Thread } from '../../api/generated';
 import { flattenPages } from '../../api/pagination';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { useInboxThreads, useThreadCounts } from '../../hooks/useThreads';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { InboxRow } from './inbox/InboxRow';
 
 const MAX_ROW_COUNT = 3;
@@ -21,16 +19,9 @@ function needsAttention({ status, isUnread }: Thread): boolean {
 }
 
 function InboxPreview() {
-  const { t } = useTranslation(['questions', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('questions');
   const query = useInboxThreads();
-  if (!query.data) {
-    if (query.isPaused)
-      return <Notice tone="neutral" icon="cloud-offline" message={t('common:states.offline')} />;
-    if (query.isFetching) return <Skeleton className="h-32 rounded-card" />;
-    const retry = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
-    return <Notice tone="error" message={getErrorMessage(query.error)} action={retry} />;
-  }
+  if (!query.data) return <SectionPlaceholder query={query} />;
 
   const threads = flattenPages(query.data).filter(needsAttention).slice(0, MAX_ROW_COUNT);
   return (
@@ -51,7 +42,7 @@ export function InboxSection() {
   const count = useThreadCounts().data?.inboxCount ?? 0;
   const label = count > 0 ? t('inbox.seeAllCount', { count }) : t('inbox.seeAll');
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       <SectionHeader title={t('title')} action={{ label, onPress: () => navigation.navigate('Inbox') }} />
       <InboxPreview />
     </View>

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { RefreshableScrollView } from '../../../components/RefreshableScrollView';
 import { Screen } from '../../../components/Screen';
+import { SectionPlaceholder } from '../../../components/SectionPlaceholder';
 import { TabHeader } from '../../../components/TabHeader';
 import { refreshAllThreads } from '../../../hooks/useThreads';
 import { useAuthoredCourses } from '../../../hooks/useAuthoredCourses';
@@ -13,7 +14,6 @@ import { invalidateAuthoredShorts } from '../../../hooks/useAuthoredShorts';
 import { useEarnings } from '../../../hooks/useEarnings';
 import { InboxSection } from '../../questions/InboxSection';
 import { EarningsCard } from '../earnings/EarningsCard';
-import { SectionPlaceholder } from '../shared/SectionPlaceholder';
 import { CoursesSection } from './CoursesSection';
 import { ShortsSection } from './ShortsSection';
 

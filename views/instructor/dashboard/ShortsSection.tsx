@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { flattenPages } from '../../../api/pagination';
 import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { SectionPlaceholder } from '../../../components/SectionPlaceholder';
 import { useAuthoredShorts, useQueuedShortIds } from '../../../hooks/useAuthoredShorts';
 import { EmptySection } from '../shared/EmptySection';
-import { SectionPlaceholder } from '../shared/SectionPlaceholder';
 import { AuthoredShortRow } from '../shorts/AuthoredShortRow';
 import { QueuedShortRow } from '../shorts/QueuedShortRow';
 

@@ -24,7 +24,7 @@ export function CourseOutline({ onRefresh }: { onRefresh: Refetch }) {
   const refreshProps = usePullToRefresh(onRefresh);
 
   const header = (
-    <View className="gap-3 pt-1">
+    <View className="gap-3 pt-2">
       <SaveRefusalNotice />
       <ReviewNotice />
       <CourseDetailsCard />

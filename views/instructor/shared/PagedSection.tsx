@@ -7,7 +7,7 @@ import { flattenPages, type Page } from '../../../api/pagination';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { ListGroup } from '../../../components/ListGroup';
-import { SectionPlaceholder } from './SectionPlaceholder';
+import { SectionPlaceholder } from '../../../components/SectionPlaceholder';
 
 interface PagedSectionProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;

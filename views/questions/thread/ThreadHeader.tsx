@@ -26,7 +26,7 @@ export function ThreadHeader({
       />
     );
   }
-  if (!queuedQuestion) return <ScreenHeader />;
+  if (!queuedQuestion) return <ScreenHeader title={t('thread.title')} />;
   return (
     <ScreenHeader
       title={t('new.label')}

@@ -3,11 +3,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListSkeleton } from '../../../components/ListSkeleton';
-import { LoadingState } from '../../../components/LoadingState';
-import { Notice } from '../../../components/Notice';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useIsOffline } from '../../../stores/connectivityStore';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useIsOffline } from '../stores/connectivityStore';
+import { ListSkeleton } from './ListSkeleton';
+import { LoadingState } from './LoadingState';
+import { Notice } from './Notice';
 
 interface SectionPlaceholderProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => Promise<unknown> };
