@@ -19,8 +19,8 @@ import { CourseSalesRow } from './earnings/CourseSalesRow';
 import { EarningsCard } from './earnings/EarningsCard';
 import { PayoutRow } from './earnings/PayoutRow';
 import { WeeklyChart } from './earnings/WeeklyChart';
-import { EmptySection } from './shared/EmptySection';
-import { PagedSection } from './shared/PagedSection';
+import { EmptySection } from './common/EmptySection';
+import { PagedSection } from './common/PagedSection';
 
 export function EarningsScreen({ navigation }: RootScreenProps<'Earnings'>) {
   const { t } = useTranslation(['instructor', 'common']);

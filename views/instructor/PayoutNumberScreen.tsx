@@ -14,7 +14,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { type PayoutAccount, payoutAccountSchema } from '../../utils/instructorSchemas';
 import { formatPhone } from '../../utils/phone';
 import { PayoutCodeForm } from './earnings/PayoutCodeForm';
-import { PayoutAccountFields } from './shared/PayoutAccountFields';
+import { PayoutAccountFields } from './common/PayoutAccountFields';
 
 export function PayoutNumberScreen() {
   const { t } = useTranslation('instructor');

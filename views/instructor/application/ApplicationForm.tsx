@@ -24,10 +24,10 @@ import {
   applicationSchema,
 } from '../../../utils/instructorSchemas';
 import { formatPhoneForInput, guessNetwork } from '../../../utils/phone';
-import { InvalidFormNotice } from '../shared/InvalidFormNotice';
-import { PayoutAccountCard } from '../shared/PayoutAccountCard';
-import { PayoutAccountFields } from '../shared/PayoutAccountFields';
-import { PhotosField } from '../shared/PhotosField';
+import { InvalidFormNotice } from '../common/InvalidFormNotice';
+import { PayoutAccountCard } from '../common/PayoutAccountCard';
+import { PayoutAccountFields } from '../common/PayoutAccountFields';
+import { PhotosField } from '../common/PhotosField';
 import { TeachingTerms } from './TeachingTerms';
 
 function buildInitialValues(

@@ -11,7 +11,7 @@ import { listCourseUploads, useUploadStore } from '../../../stores/uploadStore';
 import { COURSE_STATUS_TONES, hasLiveRevision } from '../../../utils/courseStatus';
 import { formatCount } from '../../../utils/numbers';
 import { joinMetadata } from '../../../utils/text';
-import { StatusRow } from '../shared/StatusRow';
+import { StatusRow } from '../common/StatusRow';
 
 export function AuthoredCourseRow({ course }: { course: AuthoredCourseSummary }) {
   const { t } = useTranslation('instructor');

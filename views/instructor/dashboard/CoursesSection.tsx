@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { useAuthoredCourses } from '../../../hooks/useAuthoredCourses';
 import { sortCoursesByStatus } from '../../../utils/courseStatus';
-import { EmptySection } from '../shared/EmptySection';
-import { PagedSection } from '../shared/PagedSection';
+import { EmptySection } from '../common/EmptySection';
+import { PagedSection } from '../common/PagedSection';
 import { AuthoredCourseRow } from './AuthoredCourseRow';
 
 interface CoursesSectionProps {

@@ -8,7 +8,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionPlaceholder } from '../../../components/SectionPlaceholder';
 import { useAuthoredShorts, useQueuedShortIds } from '../../../hooks/useAuthoredShorts';
-import { EmptySection } from '../shared/EmptySection';
+import { EmptySection } from '../common/EmptySection';
 import { AuthoredShortRow } from '../shorts/AuthoredShortRow';
 import { QueuedShortRow } from '../shorts/QueuedShortRow';
 

@@ -12,8 +12,8 @@ import { FormScreen } from '../../../components/FormScreen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { TextField } from '../../../components/TextField';
 import type { CourseFormValues, CourseInput } from '../../../utils/instructorSchemas';
-import { InvalidFormNotice } from '../shared/InvalidFormNotice';
-import { PhotosField } from '../shared/PhotosField';
+import { InvalidFormNotice } from '../common/InvalidFormNotice';
+import { PhotosField } from '../common/PhotosField';
 import { PriceField } from './PriceField';
 
 interface CourseFormLayoutProps {

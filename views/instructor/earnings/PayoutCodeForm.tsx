@@ -17,7 +17,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { showToast } from '../../../stores/toastStore';
 import { type PayoutAccount, payoutCodeSchema } from '../../../utils/instructorSchemas';
 import { formatPhone } from '../../../utils/phone';
-import { PayoutAccountCard } from '../shared/PayoutAccountCard';
+import { PayoutAccountCard } from '../common/PayoutAccountCard';
 
 interface PayoutCodeFormProps {
   account: PayoutAccount;

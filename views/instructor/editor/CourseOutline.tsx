@@ -7,7 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { type Refetch, usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { listLessons } from '../../../utils/courseContent';
-import { EmptySection } from '../shared/EmptySection';
+import { EmptySection } from '../common/EmptySection';
 import { AddModuleButton } from './AddModuleButton';
 import { CourseActions } from './CourseActions';
 import { CourseDetailsCard } from './CourseDetailsCard';

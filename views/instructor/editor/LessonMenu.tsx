@@ -5,7 +5,7 @@ import type { LessonDraft, Video } from '../../../api/generated';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { findUpload } from '../../../stores/uploadStore';
 import { findAdjacentPosition, moveLesson, removeLesson, updateLesson } from '../../../utils/courseContent';
-import { type Action, ActionSheet } from '../shared/ActionSheet';
+import { type Action, ActionSheet } from '../common/ActionSheet';
 import { CancelUploadSheet } from '../uploads/CancelUploadSheet';
 import { usePlayVideo } from '../uploads/usePlayVideo';
 import { useEditor } from './editorContext';

@@ -6,7 +6,7 @@ import type { ModuleDraft } from '../../../api/generated';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { moveModule, removeModule, renameModule } from '../../../utils/courseContent';
-import { ActionSheet } from '../shared/ActionSheet';
+import { ActionSheet } from '../common/ActionSheet';
 import { useEditor } from './editorContext';
 import { TitleSheet } from './TitleSheet';
 

@@ -7,8 +7,8 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useDeleteShort } from '../../../hooks/useAuthoredShorts';
 import { formatCount } from '../../../utils/numbers';
 import { joinMetadata } from '../../../utils/text';
-import { ActionSheet } from '../shared/ActionSheet';
-import { StatusRow } from '../shared/StatusRow';
+import { ActionSheet } from '../common/ActionSheet';
+import { StatusRow } from '../common/StatusRow';
 import { describeVideoFailure } from '../uploads/describeVideoFailure';
 import { usePlayVideo } from '../uploads/usePlayVideo';
 
