@@ -134,7 +134,8 @@ test('a refused URL request is published with its error', async () => {
 
 test('a URL that arrives after the clip has changed is not loaded', async () => {
   const { controller, fetchPlayback, videoLoads } = createController();
-  const { promise, resolve } = Promise.withResolvers<Playback>();
+  let resolve!: (playback: Playback) => void;
+  const promise = new Promise<Playback>((resolvePromise) => (resolve = resolvePromise));
   fetchPlayback.mockReturnValue(promise);
   controller.play();
 
