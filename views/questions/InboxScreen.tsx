@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyQueueState } from '../../components/EmptyQueueState';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -25,16 +25,11 @@ export function InboxScreen() {
         )}
         skeleton={<ListSkeleton leading="avatar" />}
         emptyState={
-          <EmptyState
+          <EmptyQueueState
             illustration="chat"
             title={t('inbox.emptyTitle')}
             message={t('inbox.emptyMessage')}
-            action={{
-              label: t('checkAgain'),
-              variant: 'tonal',
-              isBusy: query.isFetching,
-              onPress: () => void query.refetch(),
-            }}
+            query={query}
           />
         }
       />

@@ -1,7 +1,7 @@
 // The reviewers' list of questions that have waited over 48 hours, oldest first.
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyQueueState } from '../../components/EmptyQueueState';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -20,16 +20,11 @@ export function OverdueThreadsScreen() {
         renderItem={({ item }) => <OverdueCard {...item} />}
         skeleton={<ListSkeleton leading="avatar" />}
         emptyState={
-          <EmptyState
+          <EmptyQueueState
             illustration="done"
             title={t('overdue.emptyTitle')}
             message={t('overdue.emptyMessage')}
-            action={{
-              label: t('checkAgain'),
-              variant: 'tonal',
-              isBusy: query.isFetching,
-              onPress: () => void query.refetch(),
-            }}
+            query={query}
           />
         }
       />

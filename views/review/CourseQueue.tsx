@@ -10,7 +10,7 @@ import { PagedList } from '../../components/PagedList';
 import { RemoteImage } from '../../components/RemoteImage';
 import { useCourseQueue } from '../../hooks/useReview';
 import { joinMetadata } from '../../utils/text';
-import { QueueEmptyState } from './QueueEmptyState';
+import { EmptyReviewQueue } from './EmptyReviewQueue';
 import { QueueRow } from './QueueRow';
 
 function PendingCourseCard({ course }: { course: PendingCourse }) {
@@ -47,7 +47,7 @@ export function CourseQueue() {
       query={query}
       keyExtractor={(course) => course.id}
       renderItem={({ item }) => <PendingCourseCard course={item} />}
-      emptyState={<QueueEmptyState subject="course" query={query} />}
+      emptyState={<EmptyReviewQueue subject="course" query={query} />}
     />
   );
 }

@@ -10,7 +10,7 @@ import { PagedList } from '../../components/PagedList';
 import type { ReviewSubject } from '../../hooks/useReview';
 import { findNextItemId } from '../../utils/reviewQueue';
 import { DecisionButtons } from './DecisionButtons';
-import { QueueEmptyState } from './QueueEmptyState';
+import { EmptyReviewQueue } from './EmptyReviewQueue';
 
 const SCROLL_MARGIN = 12;
 
@@ -73,7 +73,7 @@ export function ExpandableQueue<Item extends { id: string; submissionId: string 
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       skeleton={skeleton}
-      emptyState={<QueueEmptyState subject={subject} query={query} />}
+      emptyState={<EmptyReviewQueue subject={subject} query={query} />}
     />
   );
 }

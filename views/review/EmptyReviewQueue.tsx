@@ -1,27 +1,22 @@
 // What a queue shows when nothing waits in it.
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyQueueState } from '../../components/EmptyQueueState';
 import type { ReviewSubject } from '../../hooks/useReview';
 
-interface QueueEmptyStateProps {
+interface EmptyReviewQueueProps {
   subject: ReviewSubject;
   query: { isFetching: boolean; refetch: () => Promise<unknown> };
 }
 
-export function QueueEmptyState({ subject, query }: QueueEmptyStateProps) {
+export function EmptyReviewQueue({ subject, query }: EmptyReviewQueueProps) {
   const { t } = useTranslation('review');
   return (
-    <EmptyState
+    <EmptyQueueState
       illustration="done"
       title={t(`${subject}.empty`)}
       message={t('emptyMessage')}
-      action={{
-        label: t('checkAgain'),
-        variant: 'tonal',
-        isBusy: query.isFetching,
-        onPress: () => void query.refetch(),
-      }}
+      query={query}
     />
   );
 }
